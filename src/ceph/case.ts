@@ -1,0 +1,113 @@
+import type { Calibration } from "./calibration";
+import type { Point, Size } from "./geometry";
+import type { HistoryEntry } from "./history";
+import { type LandmarkCode, placedCodes, type Points } from "./landmarks";
+
+export const FORMAT_VERSION = 1;
+export const MAX_LABEL_LENGTH = 60;
+export const SEXES = ["male", "female", "unspecified"] as const;
+
+export type Sex = (typeof SEXES)[number];
+export type FilmMime = "image/jpeg" | "image/png";
+/** How the stored pixels are turned to stand upright, numbered as in EXIF. */
+export type Orientation = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8;
+
+/** A film's id is its hash, so cases on one film share it. Its size is the upright size. */
+export interface Film extends Size {
+  id: string;
+  /** A name within the film store, whose own location can change. */
+  filePath: string;
+  mime: FilmMime;
+  sha256: string;
+  orientation: Orientation;
+}
+
+export interface PlacedPoint extends Point {
+  placedAt: string;
+}
+
+export interface CaseDetails {
+  label: string;
+  sex: Sex;
+}
+
+/** Everything about a case but its history. Dates are ISO strings. */
+export interface Case extends CaseDetails {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+  currentLandmark: LandmarkCode;
+  film: Film;
+  landmarks: Partial<Record<LandmarkCode, PlacedPoint>>;
+  calibration: Calibration | null;
+  /** Where each landmark lay when its placement check was dismissed. */
+  dismissedChecks: Points;
+}
+
+/** A case that is being worked on. */
+export interface OpenCase extends Case {
+  /** Oldest first; undone entries are at the end. */
+  history: HistoryEntry[];
+}
+
+export interface CaseSummary extends CaseDetails {
+  id: string;
+  updatedAt: string;
+  filmId: string;
+  placedCount: number;
+  calibrated: boolean;
+}
+
+export const blankCase = (id: string, details: CaseDetails, film: Film, now: string): Case => ({
+  id,
+  label: details.label,
+  sex: details.sex,
+  createdAt: now,
+  updatedAt: now,
+  currentLandmark: "S",
+  film,
+  landmarks: {},
+  calibration: null,
+  dismissedChecks: {},
+});
+
+export const summarise = (traced: Case): CaseSummary => ({
+  id: traced.id,
+  label: traced.label,
+  sex: traced.sex,
+  updatedAt: traced.updatedAt,
+  filmId: traced.film.id,
+  placedCount: placedCodes(traced.landmarks).length,
+  calibrated: traced.calibration !== null,
+});
+
+/** A label as it is stored: on one line, with no space at either end. */
+export const tidyLabel = (typed: string): string =>
+  typed
+    .normalize()
+    .replace(/[\u0000-\u001f\u007f\u2028\u2029]+/g, " ")
+    .trim();
+
+/** Why a tidied label can't be used, or null if it can. */
+export function labelProblem(label: string): string | null {
+  const length = [...label].length;
+  if (length === 0) return "Enter a label for this case.";
+  if (length > MAX_LABEL_LENGTH) {
+    return `A label can have up to ${MAX_LABEL_LENGTH} characters; this one has ${length}.`;
+  }
+  return null;
+}
+
+/** Adds a suffix, shortening the label to make room for it. */
+export const withSuffix = (label: string, suffix: string): string =>
+  `${[...label]
+    .slice(0, MAX_LABEL_LENGTH - suffix.length - 1)
+    .join("")
+    .trimEnd()} ${suffix}`;
+
+/** The label itself if it is free, or else the first free one of "label (2)", "label (3)"… */
+export function freeLabel(label: string, taken: ReadonlySet<string>): string {
+  let free = label;
+  for (let copy = 2; taken.has(free); copy++) free = withSuffix(label, `(${copy})`);
+  return free;
+}
