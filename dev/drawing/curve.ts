@@ -43,9 +43,11 @@ function spline(knots: Knot[], closed: boolean): Curve {
   const chord = (index: number) => unit(vector(knot(index), knot(index + 1)));
   const spans = closed ? knots.length : knots.length - 1;
   const tangent = (index: number): Point => {
+    const fixed = knot(index).tangent;
+    if (fixed) return fixed;
     if (!closed && index === 0) return chord(0);
     if (!closed && index === spans) return chord(spans - 1);
-    return knot(index).tangent ?? unit(add(chord(index - 1), chord(index)));
+    return unit(add(chord(index - 1), chord(index)));
   };
 
   const samples: Point[] = [];

@@ -31,7 +31,7 @@ function save(path: string, contents: string | Buffer): void {
 const json = (value: unknown): string => `${JSON.stringify(value, null, 2)}\n`;
 
 async function drawPracticeFilm(browser: Browser): Promise<void> {
-  const jpeg = await render(browser, film(), FILM, { type: "jpeg", quality: 80 });
+  const jpeg = await render(browser, film(), FILM, { type: "jpeg", quality: 81 });
   const facts = {
     ...FILM,
     sha256: createHash("sha256").update(jpeg).digest("hex"),

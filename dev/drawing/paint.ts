@@ -59,7 +59,3 @@ export const cortex = (shape: Curve, depth: number, tone: number, edge = shape):
     stroke(edge, depth * 4.5, tone * 0.35, depth * 1.2),
     stroke(edge, depth * 2, tone, depth * 0.4),
   );
-
-/** An air space in a thin wall of bone. */
-export const sinus = (shape: Curve, tone: number, wallTone: number): string =>
-  layers(wash(shape, tone, 0.7), plate(shape, 0.55, wallTone));

@@ -19,21 +19,23 @@ export const softTissue = (): string =>
     within(
       HEAD,
       0.22,
-      wash(HEAD, 0.22),
+      wash(HEAD, 0.235),
       stroke(HEAD, 9, -0.34, 3),
       stroke(HEAD, 1.6, -0.2, 0.8),
       wash(loop`68,0 82,8 98,34 86,42 72,40 67,22`, -0.24, 3),
       wash(loop`-80,50 -56,56 -54,90 -62,140 -85,140`, -0.3, 7),
       wash(loop`14,108 40,104 58,110 30,120 18,140 6,135`, -0.14, 4),
+      wash(loop`-34,20 16,14 22,44 -6,52 -36,56`, 0.08, 5),
       mottle(HEAD, 24, 0.025),
       nose(),
       wash(ribbon(line`70,70.5 74,68.6 78,67.6 84,67.4`, 1), -0.5, 0.3),
       wash(ribbon(line`66,28 73,42 76,56 73,72 68,84`, 5), 0.04, 1.4),
     ),
-    wash(PHARYNX, -0.48, 0.6),
+    wash(PHARYNX, -0.22, 0.5),
+    wash(PHARYNX, -0.26, 2),
     wash(SOFT_PALATE, 0.06, 0.5),
     wash(TONGUE, 0.04, 1.2),
-    wash(ribbon(line`1,74 8.5,62.5 17,53.3 30,49 44,50 56,55`, 1.8), -0.3, 0.5),
+    wash(ribbon(line`1,74 8.5,62.5 17,53.3 30,49 44,50 56,55`, 1.8), -0.22, 0.6),
   );
 
 function nose(): string {

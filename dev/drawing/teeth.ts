@@ -29,12 +29,13 @@ const TEETH: [shape: ToothShape, tip: Point, apex: Point, density: number][] = [
   [PREMOLAR, add(PM, at(0.9, -0.9)), at(50.6, 86.6), 1],
   [CANINE, at(61, 68.4), at(57.6, 43.8), 0.62],
   [CANINE, at(62.4, 66.4), at(54.2, 89), 0.5],
-  [UPPER_INCISOR, at(67.6, 68.4), at(61, 48.6), 0.18],
+  [UPPER_INCISOR, at(66.4, 68.6), at(61, 48.2), 0.3],
+  [LOWER_INCISOR, at(65.8, 67.4), at(57.4, 86.6), 0.2],
   [UPPER_INCISOR, U1T, U1A, 1.15],
   [LOWER_INCISOR, L1T, L1A, 1.15],
 ];
 
-function tooth({ crown, roots, pulp }: ToothShape, density: number): string {
+function tooth({ crown, roots, pulp, lingual }: ToothShape, density: number): string {
   const outline = [...crown, ...roots];
   const ligament = ribbon(
     offset(roots, () => -0.18),
@@ -46,13 +47,14 @@ function tooth({ crown, roots, pulp }: ToothShape, density: number): string {
   );
   const enamel = ribbon(crown, 2.8);
   return layers(
-    wash(ligament, -0.3 * density, 0.13),
+    lingual ? wash(lingual, 0.15 * density, 0.25) : "",
+    wash(ligament, -0.25 * density ** 2, 0.15),
     wash(laminaDura, 0.2 * density, 0.17),
-    wash(outline, 0.3 * density, 0.12),
-    within(outline, 0.1, wash(crown, 0.3 * density, 1), wash(enamel, 0.56 * density, 0.28)),
+    wash(outline, 0.28 * density, 0.12),
+    within(outline, 0.1, wash(crown, 0.3 * density, 1), wash(enamel, 0.55 * density, 0.32)),
     cortex(outline, 0.4, 0.1 * density),
     mottle(outline, 5, -0.1 * density, 0.2),
-    wash(pulp, -0.32 * density, 0.22),
+    wash(pulp, -0.28 * density, 0.24),
   );
 }
 

@@ -1,6 +1,6 @@
 import { boundingBox, distance, type Point } from "../../src/ceph/geometry";
 import { offset, oval, pathData, type Curve } from "./curve";
-import { blurred, ink, layers, newId, ribbon, wash, within } from "./paint";
+import { blurred, ink, layers, newId, plate, ribbon, wash, within } from "./paint";
 import { between, waver } from "./random";
 
 function noise(shape: Curve, feather: number, tone: number, primitives: string): string {
@@ -26,8 +26,8 @@ export const trabeculae = (shape: Curve, tone: number, feather = 0.4): string =>
     shape,
     feather,
     tone,
-    `<feTurbulence type="turbulence" baseFrequency="0.5 0.42" numOctaves="2" seed="${seed()}"/>
-    <feComponentTransfer><feFuncA type="linear" slope="-2.6" intercept="1.1"/></feComponentTransfer>`,
+    `<feTurbulence type="fractalNoise" baseFrequency="${between(0.55, 0.75)}" numOctaves="2" seed="${seed()}"/>
+    <feComponentTransfer><feFuncA type="table" tableValues="0 0 0 0 0.1 0.6 1 0.6 0.2 0 0"/></feComponentTransfer>`,
   );
 
 /** The clouding of bone whose thickness varies, in patches about `size` across. */
@@ -67,6 +67,15 @@ export function strands(curve: Curve, count: number, spread: number, tone: numbe
   return layers(...Array.from({ length: count }, strand));
 }
 
+/** An air space in a thin, folded wall of bone. */
+export const sinus = (shape: Curve, tone: number, wallTone: number): string =>
+  roughened(
+    1.5,
+    wash(shape, tone, 1.2),
+    plate(shape, 0.55, wallTone),
+    strands(shape, 6, 1.5, wallTone * 0.5),
+  );
+
 /** A honeycomb of thin-walled air cells, each up to `radius` in size. */
 export function airCells(shape: Curve, radius: number, tone: number): string {
   const { x, y, width, height } = boundingBox(shape);
@@ -81,5 +90,5 @@ export function airCells(shape: Curve, radius: number, tone: number): string {
       `<path d="${pathData(oval(cell.x, cell.y, cell.size, cell.size * between(0.9, 1.4)))}"
         fill="${ink(-tone * between(0.1, 1))}" stroke="${ink(tone * between(0.2, 1))}" stroke-width="${between(0.3, 0.6)}"/>`,
   );
-  return within(shape, 1.8, roughened(3, blurred(0.2, layers(...marks))));
+  return within(shape, 2.6, roughened(4, blurred(0.27, layers(...marks))));
 }

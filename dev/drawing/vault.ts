@@ -1,7 +1,7 @@
 import { corner, line, loop } from "./curve";
 import { LANDMARKS } from "./landmarks";
-import { cortex, layers, plate, ribbon, sinus, stroke, wash, within } from "./paint";
-import { airCells, mottle, roughened, strands, trabeculae } from "./texture";
+import { cortex, layers, plate, ribbon, stroke, wash, within } from "./paint";
+import { airCells, mottle, roughened, sinus, strands, trabeculae } from "./texture";
 
 const { N } = LANDMARKS;
 
@@ -17,7 +17,9 @@ const BRAINCASE = [
   ...line`${N} 50,-10 28,-6 8,-5 -6,-3 -14,16 -32,34 -56,42 -80,38! -80,-100`,
 ];
 
-const OCCIPITAL_BONE = loop`-80,31! -66,36 -55,37.5 -44,36.5 -46,39.5 -55,42.3 -66,42 -80,38!`;
+const OCCIPITAL_OUTER = line`-100,24 -80,38 -66,42 -55,42.2 -44,39.6 -32,35`;
+const OCCIPITAL_INNER = line`-98,18 -80,31 -66,36.4 -55,38.4 -45,37 -36,32`;
+const OCCIPITAL_BONE = [...OCCIPITAL_OUTER, ...[...OCCIPITAL_INNER].reverse()];
 
 const VESSEL_GROOVES = [
   line`17,-9 13,-22 12,-36 6,-52 3,-70 -3,-86`,
@@ -36,19 +38,22 @@ export const vault = (): string =>
     wash(loop`-26,-16 -10,-38 16,-36 20,-16 0,-8`, -0.13, 8),
     mottle(BRAINCASE, 17, 0.06),
     trabeculae(BRAINCASE, 0.022, 2),
-    roughened(2, ...VESSEL_GROOVES.map((groove) => wash(ribbon(groove, 1.2), -0.08, 0.45))),
+    roughened(2, ...VESSEL_GROOVES.map((groove) => wash(ribbon(groove, 1.2), -0.06, 0.45))),
     roughened(
       7,
       stroke(CORONAL_SUTURE, 3, 0.035, 1),
       wash(ribbon(CORONAL_SUTURE, 0.7), -0.11, 0.25),
     ),
-    wash(FRONTAL_BONE, 0.14),
-    trabeculae(FRONTAL_BONE, 0.13),
-    cortex(FRONTAL_BONE, 1.4, 0.52, OUTER_TABLE),
+    wash(FRONTAL_BONE, 0.05),
+    within(BRAINCASE, 0.15, wash(FRONTAL_BONE, 0.1, 1.5)),
+    trabeculae(FRONTAL_BONE, 0.1),
+    cortex(FRONTAL_BONE, 1.4, 0.45, OUTER_TABLE),
     plate(INNER_TABLE, 1.5, 0.46),
-    sinus(FRONTAL_SINUS, -0.52, 0.4),
+    sinus(FRONTAL_SINUS, -0.46, 0.26),
     airCells(FRONTAL_SINUS, 3.4, 0.13),
-    wash(OCCIPITAL_BONE, 0.18, 0.4),
+    wash(OCCIPITAL_BONE, 0.13, 0.7),
     trabeculae(OCCIPITAL_BONE, 0.14),
-    cortex(OCCIPITAL_BONE, 1.1, 0.36),
+    plate(OCCIPITAL_OUTER, 1.3, 0.4),
+    plate(OCCIPITAL_INNER, 1, 0.28),
+    strands(OCCIPITAL_INNER, 8, 3, 0.12),
   );
