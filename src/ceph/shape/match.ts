@@ -1,8 +1,8 @@
-import type { Matrix } from "ml-matrix";
 import { magnitude } from "../geometry";
 import { LANDMARK_CODES, type LandmarkCode, type Points } from "../landmarks";
-import { type Estimate, type Placed, precisionWithout, type ShapeModel } from "./model";
+import { type Estimate, type Placed, type ShapeModel } from "./model";
 import { type Facing, fitPose, type Pose, tiltOf, toFilm, toHead } from "./pose";
+import { type Precision, precisionWithout } from "./precision";
 
 /** The points of a tracing that agree with one another, and the head that they outline. */
 export interface Match {
@@ -10,18 +10,25 @@ export interface Match {
   trusted: Placed[];
 }
 
-interface Trial extends Match {
-  precision: Matrix;
+interface Guess {
+  trusted: Placed[];
+  precision: Precision;
+  facing: Facing;
+  /** Whether S and N are to be kept, however surprising. */
+  anchored: boolean;
+}
+
+interface Trial extends Guess, Match {
   surprises: number[];
   worst: number;
 }
 
-/** Where points are about equally suspect, as any three are, S and N are the last to be blamed. */
-const BLAME_ON_S_AND_N = 0.98;
-/** Where both facings fit, a tilt of this many radians counts as one standard deviation. */
-const TILT_SPREAD = 0.5;
-/** Points on one upright line fit both facings alike, and most films face right. */
+// These choose among trials that explain equally many points, in squared standard deviations.
+const COST_PER_SQUARED_RADIAN = 4;
 const COST_OF_FACING_LEFT = 0.5;
+const COST_OF_DOUBTING_AN_ANCHOR = 2;
+
+const isAnchor = ({ code }: Placed): boolean => code === "S" || code === "N";
 
 export const listPlaced = (points: Points): Placed[] =>
   LANDMARK_CODES.flatMap((code) => {
@@ -37,15 +44,18 @@ export function matchHead(points: Points, model: ShapeModel): Match | null {
   const placed = listPlaced(points);
   if (placed.length < 2) return null;
 
-  const precision = model.precisionOf(placed);
-  let attempts = [attempt(placed, precision, 1, model), attempt(placed, precision, -1, model)];
-  while (attempts.length > 0) {
-    const trials = attempts.filter((trial) => trial !== null);
+  const whole = { trusted: placed, precision: model.precisionOf(placed), anchored: false };
+  let guesses: Guess[] = [
+    { ...whole, facing: 1 },
+    { ...whole, facing: -1 },
+  ];
+  while (guesses.length > 0) {
+    const trials = guesses.map((guess) => tryOut(guess, model)).filter((trial) => trial !== null);
     const [best] = trials
       .filter(({ worst }) => worst <= model.figures.threshold)
       .sort((a, b) => costOf(a, model) - costOf(b, model));
     if (best) return best;
-    attempts = trials.map((trial) => withoutSuspect(trial, model));
+    guesses = trials.flatMap(nextGuesses);
   }
   return null;
 }
@@ -58,31 +68,36 @@ export function locate(code: LandmarkCode, { pose, trusted }: Match, model: Shap
   return { point: toFilm(point, pose), spread: spread * magnitude(pose.forward) };
 }
 
-function attempt(
-  trusted: Placed[],
-  precision: Matrix,
-  facing: Facing,
-  model: ShapeModel,
-): Trial | null {
+function tryOut(guess: Guess, model: ShapeModel): Trial | null {
+  const { trusted, precision, facing } = guess;
   const pose = fitPose(trusted, model.figures.mean, facing);
   if (!pose) return null;
   // Any two points fit some head exactly.
   const surprises = trusted.length > 2 ? model.surprises(toHead(trusted, pose), precision) : [];
-  return { pose, trusted, precision, surprises, worst: Math.max(0, ...surprises) };
+  const worst = Math.max(0, ...surprises);
+  return Number.isNaN(worst) ? null : { ...guess, pose, surprises, worst };
 }
 
-function withoutSuspect({ pose, trusted, precision, surprises }: Trial, model: ShapeModel) {
-  const blame = trusted.map(
-    ({ code }, i) => (surprises[i] ?? 0) * (code === "S" || code === "N" ? BLAME_ON_S_AND_N : 1),
+/** Among few points, two strays can make S or N look the worst, so keeping those is tried too. */
+function nextGuesses({ trusted, precision, facing, anchored, surprises }: Trial): Guess[] {
+  const without = (index: number, keepAnchors: boolean): Guess => ({
+    trusted: trusted.filter((_, i) => i !== index),
+    precision: precisionWithout(precision, index),
+    facing,
+    anchored: keepAnchors,
+  });
+  const suspect = indexOfMax(surprises);
+  const otherSuspect = indexOfMax(
+    trusted.map((point, i) => (isAnchor(point) ? -1 : surprises[i]!)),
   );
-  const suspect = blame.indexOf(Math.max(...blame));
-  // Only coordinates large enough to overflow leave no suspect.
-  if (suspect < 0) return null;
-  const rest = trusted.filter((_, i) => i !== suspect);
-  return attempt(rest, precisionWithout(precision, suspect), pose.facing, model);
+  if (anchored || suspect === otherSuspect) return [without(otherSuspect, anchored)];
+  return [without(suspect, false), without(otherSuspect, true)];
 }
 
-function costOf({ pose, worst }: Trial, model: ShapeModel): number {
-  const lean = (tiltOf(pose) - model.figures.tilt) / TILT_SPREAD;
-  return worst ** 2 + lean ** 2 + (pose.facing < 0 ? COST_OF_FACING_LEFT : 0);
-}
+const indexOfMax = (values: number[]): number => values.indexOf(Math.max(...values));
+
+const costOf = ({ pose, trusted, worst }: Trial, model: ShapeModel): number =>
+  worst ** 2 +
+  COST_PER_SQUARED_RADIAN * (tiltOf(pose) - model.figures.tilt) ** 2 +
+  (pose.facing < 0 ? COST_OF_FACING_LEFT : 0) +
+  COST_OF_DOUBTING_AN_ANCHOR * (2 - trusted.filter(isAnchor).length);
