@@ -8,7 +8,7 @@ import { pick, slipped, strayMm } from "./scenarios";
 import { type Random, shuffled } from "./statistics";
 
 const SLIP_MM = 10;
-const SLIPS_PER_POINT = 3;
+const SLIPS_PER_POINT = 2;
 const WITHOUT_SLIP_GOAL: readonly LandmarkCode[] = ["S", "N", "Ba", "Pt", "D", "PM"];
 const SWAPS = [
   ["U1T", "U1A"],

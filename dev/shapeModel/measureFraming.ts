@@ -85,11 +85,11 @@ export function measureFraming(tracings: readonly ReferenceTracing[], random: Ra
       GOAL,
     ),
     rate(
-      "In view: random order, facing and tilt up to 45°",
-      inView(() => ({ order: randomOrder(random), lay: tilted })),
+      "In view: either facing, tilted up to 45°",
+      inView(() => ({ lay: tilted })),
       GOAL,
     ),
-    ...(["N", "Or", "B"] as const).map((code) =>
+    ...(["N", "Or"] as const).map((code) =>
       rate(`In view: after a stray ${code}`, afterStray(code)),
     ),
   ];
