@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { mirrored, pick, turned } from "../../dev/shapeModel/scenarios";
+import practiceFilm from "../../src/assets/practiceFilm/facts.json";
 import { mean } from "../../src/assets/shapeModel.json";
 import { add, midpoint } from "../../src/ceph/geometry";
 import { LANDMARK_CODES } from "../../src/ceph/landmarks";
@@ -19,6 +20,13 @@ test("no part of a typical head gets a mark", () => {
     }),
     SEEDED,
   );
+});
+
+test("the practice film gets no mark at any step", () => {
+  const marks = LANDMARK_CODES.flatMap((_, i) =>
+    doubtfulLandmarks(first(i + 1, practiceFilm.points)),
+  );
+  expect(marks).toEqual([]);
 });
 
 test.each(LANDMARK_CODES)("a stray %s is the only point marked", (code) => {

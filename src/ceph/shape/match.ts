@@ -1,6 +1,6 @@
 import { magnitude } from "../geometry";
 import { LANDMARK_CODES, type LandmarkCode, type Points } from "../landmarks";
-import { type Estimate, type Placed, type ShapeModel } from "./model";
+import type { Estimate, Placed, ShapeModel } from "./model";
 import { type Facing, fitPose, type Pose, tiltOf, toFilm, toHead } from "./pose";
 import { type Precision, precisionWithout } from "./precision";
 
