@@ -21,7 +21,11 @@ async function requireBlank(schema: AppSchema, dbName: string): Promise<void> {
   // A new file is at version 0, so this adapter connects to it without setting anything up.
   const reader = new KeepingAdapter({ schema: { ...schema, version: 0 }, dbName, jsi: false });
   await reader.initializingPromise;
-  const tables = await select(reader, "select name from sqlite_master");
+  // Android puts a table of its own in every new file, so look for WatermelonDB's.
+  const tables = await select(
+    reader,
+    "select name from sqlite_master where name = 'local_storage'",
+  );
   if (tables.length > 0) throw new Error("The database holds data but has no version.");
 }
 

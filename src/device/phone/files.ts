@@ -2,7 +2,7 @@ import { File, type Directory } from "expo-file-system";
 
 /** `new File(folder, name)` leaves [ ] and | unescaped, and Android's URI parser throws on them. */
 export const fileIn = (folder: Directory, name: string): File =>
-  new File(folder.uri + encodeURIComponent(name));
+  new File(`${folder.uri}/${encodeURIComponent(name)}`);
 
 export function writeWhole(file: File, bytes: Uint8Array): void {
   file.write(bytes);
