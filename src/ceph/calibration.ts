@@ -2,7 +2,7 @@ import { distance, type Point } from "./geometry";
 import type { Points } from "./landmarks";
 import { Refusal } from "./refusal";
 
-export const MIN_SPAN_PX = 100;
+const MIN_SPAN_PX = 100;
 const KNOWN_MM = { min: 5, max: 200 };
 const MM_PER_PX = { min: 0.02, max: 0.5 };
 const USUAL_SN_MM = { min: 50, max: 90 };
@@ -62,8 +62,16 @@ export function parseLength(typed: string): number {
   return Number(match[1]);
 }
 
-/** By how many per cent every length changes when one end of a span slips a pixel along it. */
-export const slipPercent = (spanPx: number): number => 100 / spanPx;
+/** What to do next while marking a reference, and then how exact its span is. */
+export function spanAdvice(p1: Point | undefined, p2: Point | undefined): string {
+  if (!p1 && !p2) return "Zoom in on the ruler and mark a tick near one end.";
+  if (!p1 || !p2)
+    return "Now mark a tick near the other end. The longer the span, the more exact the scale.";
+  const span = distance(p1, p2);
+  const apart = `The points are ${span.toFixed(1)} px apart.`;
+  if (span < MIN_SPAN_PX - SLACK) return `${apart} A reference needs at least ${MIN_SPAN_PX} px.`;
+  return `${apart} A 1 px slip of either would change every length by ${(100 / span).toFixed(2)}%.`;
+}
 
 /** A warning when the scale gives S–N an unlikely length, or else null. */
 export function scaleWarning({ S, N }: Points, calibration: Calibration | null): string | null {

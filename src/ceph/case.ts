@@ -1,7 +1,8 @@
 import type { Calibration } from "./calibration";
+import { dayText } from "./dates";
 import type { Point, Size } from "./geometry";
 import type { HistoryEntry } from "./history";
-import { type LandmarkCode, placedCodes, type Points } from "./landmarks";
+import { LANDMARK_CODES, type LandmarkCode, placedCodes, type Points } from "./landmarks";
 
 export const FORMAT_VERSION = 1;
 export const MAX_LABEL_LENGTH = 60;
@@ -12,7 +13,7 @@ export type FilmMime = "image/jpeg" | "image/png";
 /** How the stored pixels are turned to stand upright, numbered as in EXIF. */
 export type Orientation = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8;
 
-/** A film's id is its hash, so cases on one film share it. Its size is the upright size. */
+/** A film's id comes from its hash, so cases on one film share it. Its size is the upright size. */
 export interface Film extends Size {
   id: string;
   /** A name within the film store, whose own location can change. */
@@ -110,4 +111,24 @@ export function freeLabel(label: string, taken: ReadonlySet<string>): string {
   let free = label;
   for (let copy = 2; taken.has(free); copy++) free = withSuffix(label, `(${copy})`);
   return free;
+}
+
+/** "12/24 · Calibrated". */
+export const progressText = ({ placedCount, calibrated }: CaseSummary): string =>
+  `${placedCount}/${LANDMARK_CODES.length} · ${calibrated ? "Calibrated" : "Not calibrated"}`;
+
+export const summaryText = (summary: CaseSummary): string =>
+  `${dayText(summary.updatedAt)} · ${progressText(summary)}`;
+
+const folded = (text: string): string =>
+  text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
+/** The cases whose label holds every word of the query, whatever its case and accents. */
+export function searchCases(cases: CaseSummary[], query: string): CaseSummary[] {
+  const words = folded(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return cases;
+  return cases.filter(({ label }) => words.every((word) => folded(label).includes(word)));
 }

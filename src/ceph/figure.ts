@@ -2,15 +2,15 @@ import type { Point } from "./geometry";
 import { toScreen, type ViewTransform } from "./viewport";
 
 /**
- * Something drawn over a film. Positions are in image pixels. Radii and lengths are in screen
- * points, so they keep their size at every zoom. Angles are radians, clockwise from the x axis.
+ * Something drawn over a film. Positions are in image pixels. Markers and arrows are sized in
+ * screen points, so they keep their size at every zoom; an arc's radius is in image pixels. Angles
+ * are radians, clockwise from the x axis.
  */
 export type Shape =
   | { kind: "line"; from: Point; to: Point }
-  | { kind: "circle"; at: Point; radius: number }
-  | { kind: "square"; at: Point; radius: number }
+  | { kind: "circle" | "square" | "diamond"; at: Point; radius: number }
   | { kind: "crosshair"; at: Point; gap: number; radius: number }
-  | { kind: "arc"; at: Point; radius: number; start: number; sweep: number }
+  | { kind: "arc" | "sector"; at: Point; radius: number; start: number; sweep: number }
   | { kind: "arrow"; at: Point; angle: number; length: number };
 
 const ARROW_HEAD = 7;
@@ -20,7 +20,7 @@ function coordinates(point: Point): string {
   return `${Math.round(point.x * 100) / 100} ${Math.round(point.y * 100) / 100}`;
 }
 
-function polar(centre: Point, angle: number, radius: number): Point {
+export function polar(centre: Point, angle: number, radius: number): Point {
   "worklet";
   return { x: centre.x + radius * Math.cos(angle), y: centre.y + radius * Math.sin(angle) };
 }
@@ -44,16 +44,21 @@ function shapePath(shape: Shape, view: ViewTransform): string {
       return `${move}m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
     case "square":
       return `${move}m${-r} ${-r}h${2 * r}v${2 * r}h${-2 * r}z`;
+    case "diamond":
+      return `${move}m${-r} 0l${r} ${-r}l${r} ${r}l${-r} ${r}z`;
     case "crosshair": {
       const { gap } = shape;
       const arm = r - gap;
       return `${move}m${-r} 0h${arm}m${2 * gap} 0h${arm}${move}m0 ${-r}v${arm}m0 ${2 * gap}v${arm}`;
     }
-    case "arc": {
-      const from = coordinates(polar(at, shape.start, r));
-      const to = coordinates(polar(at, shape.start + shape.sweep, r));
+    case "arc":
+    case "sector": {
+      const radius = r * view.scale;
+      const from = coordinates(polar(at, shape.start, radius));
+      const to = coordinates(polar(at, shape.start + shape.sweep, radius));
       const large = Math.abs(shape.sweep) > Math.PI ? 1 : 0;
-      return `M${from}A${r} ${r} 0 ${large} ${shape.sweep > 0 ? 1 : 0} ${to}`;
+      const arc = `M${from}A${radius} ${radius} 0 ${large} ${shape.sweep > 0 ? 1 : 0} ${to}`;
+      return shape.kind === "arc" ? arc : `${arc}L${coordinates(at)}z`;
     }
   }
 }
@@ -63,5 +68,22 @@ export function figurePath(shapes: readonly Shape[], view: ViewTransform): strin
   "worklet";
   let path = "";
   for (const shape of shapes) path += shapePath(shape, view);
-  return path;
+  // A move alone draws nothing, and unlike an empty path is valid everywhere.
+  return path || "M0 0";
 }
+
+export const markerShapes = (
+  points: Partial<Record<string, Point>>,
+  kind: "circle" | "square",
+  radius: number,
+): Shape[] => Object.values(points).flatMap((at) => (at ? { kind, at, radius } : []));
+
+/** Screen points along each arrow, for labels to keep clear of. */
+export const arrowPoints = (shapes: readonly Shape[], view: ViewTransform): Point[] =>
+  shapes.flatMap((shape) =>
+    shape.kind === "arrow"
+      ? [0.3, 0.65, 1].map((part) =>
+          polar(toScreen(shape.at, view), shape.angle, shape.length * part),
+        )
+      : [],
+  );

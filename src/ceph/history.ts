@@ -16,14 +16,14 @@ type Change =
 
 export type HistoryEntry = Change & { seq: number; undone: boolean };
 
-/** Puts one side of a change into effect, and selects the landmark that it concerns. */
+/** Puts one side of a change into effect. */
 function apply(open: OpenCase, change: Change, side: "before" | "after", now: string): OpenCase {
   if (change.kind === "calibrate") return { ...open, calibration: change[side], updatedAt: now };
   const landmarks = { ...open.landmarks };
   const point = change[side];
   if (point) landmarks[change.code] = point;
   else delete landmarks[change.code];
-  return { ...open, landmarks, currentLandmark: change.code, updatedAt: now };
+  return { ...open, landmarks, updatedAt: now };
 }
 
 function record(open: OpenCase, change: Change, now: string): OpenCase {
@@ -80,11 +80,13 @@ export const nextUndo = (history: readonly HistoryEntry[]): HistoryEntry | undef
 export const nextRedo = (history: readonly HistoryEntry[]): HistoryEntry | undefined =>
   history.find((entry) => entry.undone);
 
+/** Undoes or redoes an entry, and selects the landmark that it changes. */
 function flip(open: OpenCase, target: HistoryEntry | undefined, now: string): OpenCase {
   if (!target) return open;
   const undone = !target.undone;
   const history = open.history.map((entry) => (entry === target ? { ...entry, undone } : entry));
-  return { ...apply(open, target, undone ? "before" : "after", now), history };
+  const currentLandmark = target.code ?? open.currentLandmark;
+  return { ...apply(open, target, undone ? "before" : "after", now), history, currentLandmark };
 }
 
 export const undo = (open: OpenCase, now: string): OpenCase =>

@@ -14,3 +14,10 @@ export type Points = Partial<Record<LandmarkCode, Point>>;
 
 export const placedCodes = (points: Points): LandmarkCode[] =>
   LANDMARK_CODES.filter((code) => points[code]);
+
+/** The landmark so many places on or back, going round at either end. */
+export const stepFrom = (code: LandmarkCode, places: number): LandmarkCode =>
+  LANDMARK_CODES.at((LANDMARK_CODES.indexOf(code) + places) % LANDMARK_CODES.length)!;
+
+export const nextUnplaced = (after: LandmarkCode, points: Points): LandmarkCode | undefined =>
+  LANDMARK_CODES.map((_, index) => stepFrom(after, index + 1)).find((code) => !points[code]);

@@ -1,4 +1,4 @@
-import { type Box, clamp, type Point, type Size } from "./geometry";
+import { type Box, centreOf, clamp, distance, type Point, type Size } from "./geometry";
 
 export const MAX_ZOOM = 16;
 
@@ -11,7 +11,12 @@ export interface ViewTransform extends Point {
 export interface Stage {
   film: Size;
   viewport: Size;
+  /** All that can be brought into view, where a drawing reaches beyond the film. */
+  extent?: Box;
 }
+
+const extentOf = ({ film, extent }: Stage): Box =>
+  extent ?? { x: 0, y: 0, width: film.width, height: film.height };
 
 export function toScreen(point: Point, view: ViewTransform): Point {
   "worklet";
@@ -23,11 +28,19 @@ export const toImage = (point: Point, view: ViewTransform): Point => ({
   y: (point.y - view.y) / view.scale,
 });
 
+export const UNMOVED: ViewTransform = { scale: 1, x: 0, y: 0 };
+
+/** Whether two views look the same. */
+export const sameView = (a: ViewTransform, b: ViewTransform): boolean =>
+  distance(a, b) < 0.5 && Math.abs(a.scale / b.scale - 1) < 0.001;
+
 export const middleOf = (size: Size): Point => ({ x: size.width / 2, y: size.height / 2 });
 
 /** The scale at 1×, where the whole film just fits. */
-export const fitScale = ({ film, viewport }: Stage): number =>
-  Math.min(viewport.width / film.width, viewport.height / film.height);
+export function fitScale(stage: Stage): number {
+  const { width, height } = extentOf(stage);
+  return Math.min(stage.viewport.width / width, stage.viewport.height / height);
+}
 
 export const zoomOf = (view: ViewTransform, stage: Stage): number => view.scale / fitScale(stage);
 
@@ -43,10 +56,11 @@ export function anchorView(
 ): ViewTransform {
   const scale = clamp(wantedScale, fitScale(stage), fitScale(stage) * MAX_ZOOM);
   const middle = middleOf(stage.viewport);
+  const { x, y, width, height } = extentOf(stage);
   return {
     scale,
-    x: clamp(at.x - spot.x * scale, middle.x - stage.film.width * scale, middle.x),
-    y: clamp(at.y - spot.y * scale, middle.y - stage.film.height * scale, middle.y),
+    x: clamp(at.x - spot.x * scale, middle.x - (x + width) * scale, middle.x - x * scale),
+    y: clamp(at.y - spot.y * scale, middle.y - (y + height) * scale, middle.y - y * scale),
   };
 }
 
@@ -54,7 +68,7 @@ export const centreView = (spot: Point, scale: number, stage: Stage): ViewTransf
   anchorView(spot, middleOf(stage.viewport), scale, stage);
 
 export const fitView = (stage: Stage): ViewTransform =>
-  centreView(middleOf(stage.film), fitScale(stage), stage);
+  centreView(centreOf(extentOf(stage)), fitScale(stage), stage);
 
 /** Centres a box of the film, as large as fits with `margin` points clear on every side. */
 export function frameView(
@@ -68,5 +82,5 @@ export function frameView(
     Math.max(stage.viewport.height - 2 * margin, 1) / box.height,
     maxScale,
   );
-  return centreView({ x: box.x + box.width / 2, y: box.y + box.height / 2 }, scale, stage);
+  return centreView(centreOf(box), scale, stage);
 }
