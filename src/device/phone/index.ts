@@ -1,10 +1,9 @@
-import { randomUUID } from "expo-crypto";
 import { Platform } from "react-native";
 import type { Device } from "..";
+import { newId, sha256 } from "../hashing";
 import { onBackground } from "./background";
 import { openSqlite } from "./database";
 import { createFilmStore } from "./films";
-import { sha256 } from "./hash";
 import { imageSize } from "./imageSize";
 import { pickFile } from "./picker";
 import { sendReport } from "./report";
@@ -21,7 +20,7 @@ export function createPhoneDevice(): Device {
     openDatabase: (layout) => openSqlite(layout, "acetate"),
     films: createFilmStore(),
     onBackground,
-    newId: randomUUID,
+    newId,
     sha256,
     imageSize,
     pickFile,

@@ -1,4 +1,6 @@
-import { CryptoDigestAlgorithm, digest } from "expo-crypto";
+import { CryptoDigestAlgorithm, digest, randomUUID } from "expo-crypto";
+
+export const newId = randomUUID;
 
 export async function sha256(bytes: Uint8Array): Promise<string> {
   const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
