@@ -1,0 +1,40 @@
+import { Q } from "@nozbe/watermelondb";
+import type { Case, OpenCase } from "../ceph/case";
+import { calibrationFromRow } from "./model/calibration";
+import { caseFromRow } from "./model/case";
+import { filmFromRow } from "./model/film";
+import { entryFromRow } from "./model/historyEntry";
+import { pointFromRow } from "./model/landmarkPoint";
+import type { Tables } from "./tables";
+
+const among = (column: string, values: readonly string[]): Q.Clause =>
+  Q.where(column, Q.oneOf([...values]));
+
+export async function readCases(tables: Tables, ids: readonly string[]): Promise<Case[]> {
+  const [rows, points, calibrations] = await Promise.all([
+    tables.select("cases", among("id", ids)),
+    tables.select("landmark_points", among("case_id", ids)),
+    tables.select("calibrations", among("case_id", ids)),
+  ]);
+  const filmIds = rows.map((row) => row.film_id);
+  const filmRows = await tables.select("films", among("id", filmIds));
+  const films = new Map(filmRows.map((row) => [row.id, filmFromRow(row)]));
+
+  const cases = new Map(
+    rows.map((row) => [
+      row.id,
+      caseFromRow(row, { film: films.get(row.film_id)!, landmarks: {}, calibration: null }),
+    ]),
+  );
+  for (const row of points) cases.get(row.case_id)!.landmarks[row.code] = pointFromRow(row);
+  for (const row of calibrations) cases.get(row.case_id)!.calibration = calibrationFromRow(row);
+  return ids.flatMap((id) => cases.get(id) ?? []);
+}
+
+export async function readOpenCase(tables: Tables, id: string): Promise<OpenCase | null> {
+  const [[traced], entries] = await Promise.all([
+    readCases(tables, [id]),
+    tables.select("history_entries", Q.where("case_id", id), Q.sortBy("seq")),
+  ]);
+  return traced ? { ...traced, history: entries.map(entryFromRow) } : null;
+}
