@@ -47,8 +47,7 @@ export interface OutgoingFile {
 /** Positions are in points from the top left of the watched view. */
 export interface MouseHandlers {
   onZoom(factor: number, about: Point): void;
-  /** A right-drag or space-drag has begun, so the press that began it must place nothing. */
-  onPanStart(): void;
+  /** A right-drag or space-drag, which the touch gesture never sees. */
   onPan(by: Point): void;
   onPanEnd(): void;
 }

@@ -1,0 +1,27 @@
+import type { Device } from "..";
+import { newId, sha256 } from "../hashing";
+import { openIndexedDb } from "./database";
+import { pickFile, sendFile, sendReport, shareText } from "./files";
+import { createFilmStore, imageSize } from "./films";
+import { watchKeys } from "./keys";
+import { claimStorage, guardExit, onBackground, onUpdateReady } from "./lifecycle";
+import { watchMouse } from "./mouse";
+
+export const createBrowserDevice = (): Device => ({
+  claimStorage,
+  openDatabase: openIndexedDb,
+  films: createFilmStore(),
+  onBackground,
+  guardExit,
+  onUpdateReady,
+  newId,
+  sha256,
+  imageSize,
+  pickFile,
+  sendFile,
+  shareText,
+  copyText: (text) => navigator.clipboard.writeText(text),
+  sendReport,
+  watchMouse,
+  watchKeys,
+});
