@@ -1,0 +1,64 @@
+import { type Box, distance, heading, type Point, type Size, vector } from "./geometry";
+
+/** Points between a marker's centre and the nearest edge of its label. */
+const GAP = 8;
+const MARKER = 5;
+/** Eighths of a turn to try, from the preferred direction outward. */
+const TURNS = [0, 1, -1, 2, -2, 3, -3, 4];
+
+/** In screen points. */
+export interface LabelRequest extends Size {
+  at: Point;
+  /** The label is left out while another marker is nearer than this, as among the teeth at 1×. */
+  elbowRoom: number;
+}
+
+const overlap = (a: Box, b: Box): boolean =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+const within = (box: Box, { width, height }: Size): boolean =>
+  box.x >= 0 && box.y >= 0 && box.x + box.width <= width && box.y + box.height <= height;
+
+function beside({ at, width, height }: LabelRequest, angle: number): Box {
+  const x = at.x + Math.cos(angle) * (GAP + width / 2) - width / 2;
+  const y = at.y + Math.sin(angle) * (GAP + height / 2) - height / 2;
+  return { x, y, width, height };
+}
+
+/**
+ * A box for each label that covers no marker, other label or `keepClear` point, or null where
+ * there is no room. Earlier labels choose first, and each prefers the side away from its nearest
+ * neighbour.
+ */
+export function layOutLabels(
+  requests: readonly LabelRequest[],
+  keepClear: readonly Point[],
+  viewport: Size,
+): (Box | null)[] {
+  const markers = [...requests.map(({ at }) => at), ...keepClear];
+  const taken: Box[] = [];
+  return requests.map((request) => {
+    const { at } = request;
+    if (!within({ ...at, width: 0, height: 0 }, viewport)) return null;
+    const others = markers
+      .filter((marker) => marker !== at)
+      .sort((a, b) => distance(a, at) - distance(b, at));
+    const [nearest] = others;
+    if (nearest && distance(nearest, at) < request.elbowRoom) return null;
+    const blocked = [
+      ...taken,
+      ...others.map(({ x, y }) => ({
+        x: x - MARKER,
+        y: y - MARKER,
+        width: 2 * MARKER,
+        height: 2 * MARKER,
+      })),
+    ];
+    const away = nearest ? heading(vector(nearest, at)) : -Math.PI / 4;
+    const box = TURNS.map((turn) => beside(request, away + (turn * Math.PI) / 4)).find(
+      (tried) => within(tried, viewport) && !blocked.some((other) => overlap(tried, other)),
+    );
+    if (box) taken.push(box);
+    return box ?? null;
+  });
+}

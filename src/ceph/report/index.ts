@@ -1,0 +1,113 @@
+import { scaleWarning } from "../calibration";
+import type { Case } from "../case";
+import { type Comparison, READING_DIRECTION } from "../compare/comparison";
+import { dayText } from "../dates";
+import { distance } from "../geometry";
+import { LANDMARK_CODES } from "../landmarks";
+import { type Analysis, MAIN_ANALYSES, MORE_ANALYSES } from "../measure/catalogue";
+import { normSource, OUTSIDE_RANGE } from "../measure/wording";
+import { filmFigure } from "./filmFigure";
+import { html, type Markup } from "./markup";
+import { REPORT_STYLES } from "./styles";
+import { analysisTable, differenceTable, offsetTable } from "./tables";
+
+/** Each adds a page after the case's own. */
+export interface ReportExtras {
+  moreAnalyses?: boolean;
+  comparison?: Comparison;
+}
+
+function tracedOn({ landmarks, createdAt }: Case): string {
+  const times = Object.values(landmarks).map((point) => point.placedAt);
+  return dayText(times.sort().at(-1) ?? createdAt);
+}
+
+const sheet = (traced: Case, title: string, body: Markup): Markup =>
+  html`<section>
+    <header>
+      <h1><bdi>${traced.label}</bdi></h1>
+      <p class="quiet">${title} · Sex: ${traced.sex} · Traced on ${tracedOn(traced)}</p>
+    </header>
+    ${body}
+  </section>`;
+
+const sources = (analyses: Analysis[]): Markup =>
+  html`<footer>
+    <p>
+      ◆ marks a value ${OUTSIDE_RANGE}. Deviation is the value less the norm. Measured with Acetate.
+    </p>
+    ${analyses.map((analysis) => html`<p><b>${analysis.name}.</b> ${analysis.scope} ${normSource(analysis)}</p>`)}
+  </footer>`;
+
+function calibrationText({ calibration }: Case): string {
+  if (!calibration) return "Not calibrated, so there are no millimetre readings.";
+  const { p1, p2, knownMm, mmPerPx } = calibration;
+  return `A reference of ${knownMm} mm, marked on the film over ${distance(p1, p2).toFixed(1)} px, gives ${mmPerPx.toFixed(4)} mm per pixel.`;
+}
+
+function casePage(traced: Case, filmBytes: Uint8Array | null): Markup {
+  const unplaced = LANDMARK_CODES.filter((code) => !traced.landmarks[code]);
+  return html`<div class="columns">
+      <div>
+        ${filmFigure(traced.film, filmBytes, traced.landmarks)}
+        <h2>Landmarks</h2>
+        <p>
+          ${LANDMARK_CODES.length - unplaced.length} of ${LANDMARK_CODES.length} placed, on a film
+          of ${traced.film.width} × ${traced.film.height} px.
+          ${unplaced.length > 0 && `Not placed: ${unplaced.join(", ")}.`}
+        </p>
+        <h2>Calibration</h2>
+        <p>
+          ${calibrationText(traced)} <b>${scaleWarning(traced.landmarks, traced.calibration)}</b>
+        </p>
+      </div>
+      <div>${MAIN_ANALYSES.map((analysis) => analysisTable(analysis, traced))}</div>
+    </div>
+    ${sources(MAIN_ANALYSES)}`;
+}
+
+const morePage = (traced: Case): Markup =>
+  html`${MORE_ANALYSES.map((analysis) => analysisTable(analysis, traced))} ${sources(MORE_ANALYSES)}`;
+
+const comparisonPage = (
+  traced: Case,
+  filmBytes: Uint8Array | null,
+  comparison: Comparison,
+): Markup =>
+  html`<div class="columns">
+    <div>
+      ${filmFigure(traced.film, filmBytes, traced.landmarks, comparison.overlay)}
+      ${comparison.offsets.length > 0 && offsetTable(comparison.offsets)}
+    </div>
+    <div>
+      <p>
+        <b>Compared with <bdi>${comparison.theirs.label}</bdi></b>
+      </p>
+      <p>
+        ${comparison.summary} ${READING_DIRECTION} This case has solid lines and round points; the
+        other has dashed lines and square points.
+        ${comparison.sameFilm && "“From” names what explains most of a difference."}
+      </p>
+      ${differenceTable(comparison)}
+    </div>
+  </div>`;
+
+/** A page that needs nothing from outside itself. `filmBytes` is null if the film is missing. */
+export const reportHtml = (
+  traced: Case,
+  filmBytes: Uint8Array | null,
+  { moreAnalyses, comparison }: ReportExtras = {},
+): string =>
+  html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <title>${traced.label}</title>
+        ${REPORT_STYLES}
+      </head>
+      <body>
+        ${sheet(traced, "Cephalometric tracing", casePage(traced, filmBytes))}
+        ${moreAnalyses && sheet(traced, "More analyses", morePage(traced))}
+        ${comparison && sheet(traced, "Comparison", comparisonPage(traced, filmBytes, comparison))}
+      </body>
+    </html>`.html;
