@@ -1,0 +1,77 @@
+import {
+  blankCase,
+  type CaseDetails,
+  freeLabel,
+  type OpenCase,
+  summarise,
+  withSuffix,
+} from "../ceph/case";
+import type { Addition } from "../db/caseRepository";
+import { changeDetails } from "./editing";
+import { caseDeleted, casesListed } from "./librarySlice";
+import { reported } from "./problems";
+import type { RootState, Thunk } from "./store";
+import { caseOpened } from "./workSlice";
+
+/** True once done; null or false if it failed, which has then been shown, or was cancelled. */
+export type Attempt = Thunk<Promise<boolean | null>>;
+
+export const labelsInUse = (state: RootState): Set<string> =>
+  new Set(state.library.map(({ label }) => label));
+
+/** A case with its latest edits, whether or not they have reached the disk. */
+export const loadCase =
+  (id: string): Thunk<Promise<OpenCase>> =>
+  async (_, getState, { repository }) => {
+    const open = getState().work.held[id]?.edited ?? (await repository.openCase(id));
+    if (!open) throw new Error("It is no longer on this device.");
+    return open;
+  };
+
+export const refreshList = (): Thunk => (dispatch, getState) => {
+  const held = Object.values(getState().work.held);
+  if (held.length > 0) dispatch(casesListed(held.map(({ edited }) => summarise(edited))));
+};
+
+export const openCase = (id: string): Attempt =>
+  reported("This case can't be opened", async (dispatch) => {
+    dispatch(caseOpened(await dispatch(loadCase(id))));
+    return true;
+  });
+
+/** Stores new cases and opens the first. */
+export const addCases = (addition: Addition): Attempt =>
+  reported("The case can't be stored", async (dispatch, _, { repository }) => {
+    await repository.addCases(addition);
+    if (addition.replaces) dispatch(caseDeleted(addition.replaces));
+    dispatch(casesListed(addition.cases.map(summarise)));
+    dispatch(caseOpened({ ...addition.cases[0]!, history: [] }));
+    return true;
+  });
+
+export const renameCase =
+  (id: string, details: CaseDetails): Thunk<Promise<void>> =>
+  async (dispatch) => {
+    if (!(await dispatch(openCase(id)))) return;
+    dispatch(changeDetails(details));
+    dispatch(refreshList());
+  };
+
+export const deleteCase = (id: string): Attempt =>
+  reported("The case can't be deleted", async (dispatch, _, { repository }) => {
+    await repository.deleteCase(id);
+    dispatch(caseDeleted(id));
+    return true;
+  });
+
+/** A blank case on the same film, with the same calibration. */
+export const traceAgain = (id: string): Attempt =>
+  reported("This case can't be opened", async (dispatch, getState, { device }) => {
+    const { label, sex, film, calibration } = await dispatch(loadCase(id));
+    const details = {
+      label: freeLabel(withSuffix(label, "(again)"), labelsInUse(getState())),
+      sex,
+    };
+    const blank = blankCase(device.newId(), details, film, new Date().toISOString());
+    return dispatch(addCases({ cases: [{ ...blank, calibration }] }));
+  });
