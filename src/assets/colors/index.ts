@@ -5,6 +5,8 @@ export const palette = {
   dialog: "#31444F",
   control: "#3E5360",
   rule: "#354C59",
+  /** A reference range, on a card. */
+  band: "#5B7382",
   scrim: "rgba(0, 0, 0, 0.5)",
   /** Behind controls that float over a film. */
   veil: "rgba(5, 18, 26, 0.88)",

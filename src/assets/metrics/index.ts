@@ -1,0 +1,13 @@
+export const metrics = {
+  gutter: 20,
+  gap: 12,
+  radius: 10,
+  /** The least size of anything that can be tapped. */
+  target: 44,
+  /** The height of fields and main buttons. */
+  control: 58,
+  /** The width of a column of content in a wide window. */
+  column: 680,
+  /** The width of the panel beside a film. */
+  panel: 372,
+} as const;

@@ -1,0 +1,48 @@
+import type { FC } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { palette } from "../../assets/colors";
+import { typeface } from "../../assets/fonts";
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof variants;
+  color?: string;
+  centred?: boolean;
+  /** Figures of equal width, so that readings line up. */
+  figures?: boolean;
+}
+
+export const AppText: FC<AppTextProps> = ({
+  variant = "body",
+  color,
+  centred,
+  figures,
+  style,
+  ...rest
+}) => (
+  <Text
+    maxFontSizeMultiplier={2}
+    style={[
+      variants[variant],
+      color ? { color } : null,
+      centred && styles.centred,
+      figures && styles.figures,
+      style,
+    ]}
+    {...rest}
+  />
+);
+
+const variants = StyleSheet.create({
+  title: { fontFamily: typeface.medium, fontSize: 21, color: palette.text },
+  heading: { fontFamily: typeface.medium, fontSize: 19, color: palette.text },
+  strong: { fontFamily: typeface.medium, fontSize: 15, color: palette.text },
+  body: { fontFamily: typeface.regular, fontSize: 15, lineHeight: 21, color: palette.textSoft },
+  note: { fontFamily: typeface.regular, fontSize: 13, lineHeight: 17, color: palette.textSoft },
+  label: { fontFamily: typeface.medium, fontSize: 13, color: palette.text },
+  caption: { fontFamily: typeface.regular, fontSize: 12, color: palette.textMuted },
+});
+
+const styles = StyleSheet.create({
+  centred: { textAlign: "center" },
+  figures: { fontVariant: ["tabular-nums"] },
+});

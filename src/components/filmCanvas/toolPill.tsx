@@ -1,0 +1,50 @@
+import { type FC, type ReactNode, useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { palette } from "../../assets/colors";
+import { metrics } from "../../assets/metrics";
+import { IconButton } from "../iconButton";
+import { ToneSheet } from "./toneSheet";
+
+interface ToolPillProps {
+  atHome: boolean;
+  onFit(): void;
+  /** A screen's own tools, ahead of the two that every film has. */
+  children?: ReactNode;
+}
+
+export const ToolPill: FC<ToolPillProps> = ({ atHome, onFit, children }) => {
+  const [adjusting, setAdjusting] = useState(false);
+  const adjust = useCallback(() => setAdjusting(true), []);
+  return (
+    <View style={[styles.dock, !children && styles.corner]}>
+      <View style={styles.pill}>
+        {children}
+        <IconButton label="Adjust view" icon="contrast-outline" onPress={adjust} />
+        <IconButton label="Fit to view" icon="scan-outline" disabled={atHome} onPress={onFit} />
+      </View>
+      {adjusting && <ToneSheet onClose={() => setAdjusting(false)} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  dock: {
+    position: "absolute",
+    left: 6,
+    right: 6,
+    bottom: 6,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  corner: { alignItems: "flex-start" },
+  pill: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    borderRadius: metrics.target / 2 + 1,
+    borderWidth: 1,
+    borderColor: palette.rule,
+    backgroundColor: palette.veil,
+  },
+});

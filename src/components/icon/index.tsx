@@ -1,0 +1,16 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
+import { palette } from "../../assets/colors";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decoration only: whatever holds an icon carries the accessible name. */
+export const Icon = memo<IconProps>(function Icon({ name, size = 22, color = palette.text }) {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+});

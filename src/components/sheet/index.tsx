@@ -1,0 +1,83 @@
+import { type FC, type ReactNode, useEffect } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { palette } from "../../assets/colors";
+import { metrics } from "../../assets/metrics";
+import { AppText } from "../appText";
+import { IconButton } from "../iconButton";
+import { Overlay } from "../overlay";
+
+const RISE = 48;
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** As tall as it can be, with content that does its own scrolling. */
+  tall?: boolean;
+  /** Leaves what is behind it undimmed. */
+  clear?: boolean;
+  children: ReactNode;
+}
+
+const Panel: FC<SheetProps> = ({ title, onClose, tall, children }) => {
+  const drop = useSharedValue(RISE);
+  useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  return (
+    <SafeAreaView edges={["top", "left", "right"]} style={styles.foot}>
+      <Animated.View style={[styles.panel, tall && styles.tall, rising]}>
+        <View style={styles.heading}>
+          <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton label="Close" icon="close" look="outlined" onPress={onClose} />
+        </View>
+        {tall ? (
+          children
+        ) : (
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        )}
+        <SafeAreaView edges={["bottom"]} />
+      </Animated.View>
+    </SafeAreaView>
+  );
+};
+
+export const Sheet: FC<SheetProps> = (props) => (
+  <Overlay name={props.title} onClose={props.onClose} clear={props.clear}>
+    <Panel {...props} />
+  </Overlay>
+);
+
+const styles = StyleSheet.create({
+  foot: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingTop: 24,
+    overflow: "hidden",
+    pointerEvents: "box-none",
+  },
+  panel: {
+    width: "100%",
+    maxWidth: 560,
+    flexShrink: 1,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.rule,
+    backgroundColor: palette.screen,
+  },
+  tall: { flex: 1 },
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: metrics.gap,
+    paddingHorizontal: metrics.gutter,
+    paddingVertical: metrics.gap,
+  },
+  title: { flex: 1 },
+  content: { paddingHorizontal: metrics.gutter, paddingBottom: metrics.gutter, gap: metrics.gap },
+});
