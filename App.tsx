@@ -1,0 +1,59 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type FC, useEffect } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { palette } from "./src/assets/colors";
+import { fontFiles } from "./src/assets/fonts";
+import { AppBanner, ProblemDialog } from "./src/components/appNotices";
+import { OverlayHost } from "./src/components/overlay";
+import type { Device } from "./src/device";
+import { ServicesContext } from "./src/hook";
+import { useStartup } from "./src/hook/useStartup";
+import { Router, type RouterProps } from "./src/router";
+import { CrashScreen, StartupScreen } from "./src/view/startup";
+
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps extends RouterProps {
+  device: Device;
+}
+
+export const App: FC<AppProps> = ({ device, linking }) => {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const startup = useStartup(device);
+  const ready = (fontsLoaded || fontError !== null) && startup.phase !== "opening";
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <SafeAreaProvider>
+        <StatusBar style="light" />
+        {startup.phase === "running" ? (
+          <ServicesContext value={startup.running}>
+            <Provider store={startup.running.store}>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <OverlayHost>
+                  <AppBanner />
+                  <Router linking={linking} />
+                  <ProblemDialog />
+                </OverlayHost>
+              </ErrorBoundary>
+            </Provider>
+          </ServicesContext>
+        ) : (
+          <StartupScreen startup={startup} />
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: palette.screen } });

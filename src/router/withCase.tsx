@@ -1,0 +1,19 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { FC } from "react";
+import { useAppSelector } from "../hook";
+import { selectActiveCase } from "../redux/selectors";
+import type { CaseScreenProps, Routes, ScreenProps } from "./routes";
+
+/** Hands a screen the active case. A screen that is behind another catches up when it returns. */
+export function withCase<Name extends keyof Routes>(
+  Screen: FC<CaseScreenProps<Name>>,
+): FC<ScreenProps<Name>> {
+  return function CaseScreen(props) {
+    const focused = useIsFocused();
+    const traced = useAppSelector(
+      selectActiveCase,
+      (a, b) => a === b || (!focused && a?.id === b?.id),
+    );
+    return traced ? <Screen key={traced.id} {...props} traced={traced} /> : null;
+  };
+}

@@ -1,0 +1,66 @@
+import { memo, useMemo, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { metrics } from "../../../assets/metrics";
+import { type CaseSummary, searchCases } from "../../../ceph/case";
+import { EmptyState } from "../../../components/emptyState";
+import { SearchField } from "../../../components/field";
+import { Notice } from "../../../components/notice";
+import { useAppDispatch, useAppSelector } from "../../../hook";
+import { preferencesChanged } from "../../../redux/preferencesSlice";
+import { CaseCard, type CaseCardProps } from "./caseCard";
+
+interface LibraryProps extends Omit<CaseCardProps, "summary"> {
+  cases: CaseSummary[];
+}
+
+export const Library = memo<LibraryProps>(function Library({ cases, ...handlers }) {
+  const dispatch = useAppDispatch();
+  const noticeSeen = useAppSelector((state) => state.preferences.edited.backupNoticeSeen);
+  const [query, setQuery] = useState("");
+  const found = useMemo(() => searchCases(cases, query), [cases, query]);
+
+  const backupNotice = (
+    <Notice
+      icon="shield-checkmark-outline"
+      text="Cases are kept only on this device, and in no cloud backup. A case file is your backup: save one from Results, under Export."
+      actions={[
+        {
+          title: "Got it",
+          onPress: () => dispatch(preferencesChanged({ backupNoticeSeen: true })),
+        },
+      ]}
+      style={styles.notice}
+    />
+  );
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label="Search cases" value={query} onChange={setQuery} />
+      </View>
+      {found.length === 0 ? (
+        <EmptyState
+          icon="search"
+          title="No case matches"
+          message="Try another part of the label."
+        />
+      ) : (
+        <FlatList
+          data={found}
+          renderItem={({ item }) => <CaseCard summary={item} {...handlers} />}
+          ListHeaderComponent={noticeSeen ? null : backupNotice}
+          contentContainerStyle={styles.list}
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={8}
+          maxToRenderPerBatch={4}
+          windowSize={5}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: metrics.gutter, paddingTop: 6, paddingBottom: metrics.gap },
+  list: { paddingHorizontal: metrics.gutter },
+  notice: { marginBottom: metrics.gap },
+});

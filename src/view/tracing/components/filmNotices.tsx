@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { type FC, useState } from "react";
+import { scaleWarning } from "../../../ceph/calibration";
+import type { Case } from "../../../ceph/case";
+import { LANDMARK_CODES, type LandmarkCode, placedCodes } from "../../../ceph/landmarks";
+import { Notice } from "../../../components/notice";
+import { useAppDispatch, useAppSelector } from "../../../hook";
+import { dismissCheck } from "../../../redux/editing";
+import { selectLandmarksToCheck } from "../../../redux/selectors";
+
+interface FilmNoticesProps {
+  traced: Case;
+  /** The landmark that the arrows would move. */
+  subject: LandmarkCode;
+  quickTrace: boolean;
+}
+
+export const FilmNotices: FC<FilmNoticesProps> = ({ traced, subject, quickTrace }) => {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const doubted = useAppSelector(selectLandmarksToCheck).includes(subject);
+  const placed = placedCodes(traced.landmarks).length;
+  const complete = placed === LANDMARK_CODES.length;
+  const [openedComplete] = useState(complete);
+  const warning = scaleWarning(traced.landmarks, traced.calibration);
+  const onward = traced.calibration
+    ? { title: "See results", onPress: () => navigation.navigate("Results") }
+    : {
+        title: "Calibrate now",
+        onPress: () => navigation.navigate("Calibration", { thenResults: true }),
+      };
+
+  return (
+    <>
+      {quickTrace && placed === 0 && (
+        <Notice icon="flash-outline" text="Quick trace: each lift moves on to the next landmark." />
+      )}
+      {quickTrace && complete && !openedComplete && (
+        <Notice icon="flag-outline" text={`All ${placed} are placed.`} actions={[onward]} />
+      )}
+      {doubted && (
+        <Notice
+          icon="help-circle-outline"
+          text={`Check ${subject}: it is not where the other points suggest.`}
+          actions={[{ title: "Dismiss", onPress: () => dispatch(dismissCheck(subject)) }]}
+        />
+      )}
+      {warning && <Notice warning text={warning} />}
+    </>
+  );
+};
