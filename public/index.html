@@ -38,7 +38,7 @@
         scrollbar-width: thin;
         scrollbar-color: #3e5360 transparent;
       }
-      :focus-visible {
+      :focus-visible:not(input) {
         outline: 2px solid #7ccbf5;
         outline-offset: -2px;
       }

@@ -22,6 +22,9 @@ const ICONS = [
   { path: "public/icon-512.png", side: 512, svg: logo(0.6, palette.screen) },
 ];
 
+/** The glossary shows crops of a smaller copy. */
+const GLOSSARY_SIZE = { width: FILM.width * 0.6, height: FILM.height * 0.6 };
+
 function save(path: string, contents: string | Buffer): void {
   const file = join(__dirname, "../..", path);
   mkdirSync(dirname(file), { recursive: true });
@@ -38,6 +41,10 @@ async function drawPracticeFilm(browser: Browser): Promise<void> {
     ruler: { ...RULER, p1: toPixels(RULER.p1), p2: toPixels(RULER.p2) },
     points: Object.fromEntries(LANDMARK_CODES.map((code) => [code, toPixels(LANDMARKS[code])])),
   };
+  save(
+    "src/assets/images/skull.jpg",
+    await render(browser, film(), GLOSSARY_SIZE, { type: "jpeg", quality: 75 }),
+  );
   save("src/assets/practiceFilm/facts.json", json(facts));
   save("src/assets/practiceFilm/image.json", json({ dataBase64: jpeg.toString("base64") }));
 }

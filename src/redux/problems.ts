@@ -2,8 +2,9 @@ import { Refusal } from "../ceph/refusal";
 import { problemChanged } from "./noticeSlice";
 import type { Thunk } from "./store";
 
-/** How browsers, SQLite, Android and iOS each say that there is no room. */
-const NO_ROOM = /quota|disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space/i;
+/** How browsers, SQLite and phones say that there is no room. SQLite has then rolled back already. */
+const NO_ROOM =
+  /quota|cannot rollback|disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space/i;
 
 export function causeOf(error: unknown): string {
   if (error instanceof Refusal) return error.message;

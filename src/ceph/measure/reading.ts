@@ -48,7 +48,7 @@ export const tenths = (value: number): number =>
 export const deviation = (value: number, norm: Norm): number => tenths(value - norm.mean);
 
 /** How far from the norm a chart reaches, in half-widths of the reference range. */
-export const STANDING_LIMIT = 3.5;
+export const STANDING_LIMIT = 3;
 
 /** Where a value lies on a chart: 0 at the norm, and ±1 at the edges of the reference range or ranges. */
 export function standing({ value, norms }: Reading & Measured): number {

@@ -19,7 +19,7 @@ export interface Motion {
 
 export interface Editing<Key extends string> extends Targets<Key> {
   /** A point to keep in the loupe while no finger is down. */
-  parked: Point | undefined;
+  parked: Key | null;
   onPlace(key: Key, at: Point): void;
   onSelect(key: Key): void;
   /** Every finger has lifted, and nothing was placed or selected. */
@@ -78,7 +78,8 @@ export function createController<Key extends string>(
   }
 
   function park(): void {
-    if (touches.mode === "idle") showLoupe(editing?.parked, PARKED_LOUPE);
+    if (touches.mode !== "idle") return;
+    showLoupe(editing?.parked ? editing.points[editing.parked] : undefined, PARKED_LOUPE);
   }
 
   function rest(): void {

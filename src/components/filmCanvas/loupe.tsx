@@ -7,6 +7,7 @@ import type { Film } from "../../ceph/case";
 import { figurePath } from "../../ceph/figure";
 import { LOUPE } from "../../ceph/loupe";
 import { UNMOVED } from "../../ceph/viewport";
+import { AppText } from "../appText";
 import type { Motion } from "./controller";
 import { FilmImage } from "./filmImage";
 
@@ -16,9 +17,28 @@ const CROSSHAIR = figurePath(
   UNMOVED,
 );
 
+const SIGHT = (
+  <View style={StyleSheet.absoluteFill}>
+    <Svg width={2 * radius} height={2 * radius}>
+      <Path d={CROSSHAIR} stroke={palette.bar} strokeWidth={3} />
+      <Path d={CROSSHAIR} stroke={palette.orange} strokeWidth={1.25} />
+      <Circle
+        cx={radius}
+        cy={radius}
+        r={radius - 1}
+        fill="none"
+        stroke={palette.text}
+        strokeWidth={2}
+      />
+    </Svg>
+  </View>
+);
+
 interface LoupeProps {
   film: Film;
   uri: string;
+  /** The name of the point that it rests on while no finger is down. */
+  caption: string | null;
   motion: Motion;
 }
 
@@ -26,8 +46,10 @@ interface LoupeProps {
 export const Loupe = memo<LoupeProps>(function Loupe({
   film,
   uri,
-  motion: { loupeAt, loupeView },
+  caption,
+  motion: { loupeAt, loupeView, aimedKey },
 }) {
+  const atRest = useAnimatedStyle(() => ({ opacity: aimedKey.get() === null ? 1 : 0 }));
   const placed = useAnimatedStyle(() => {
     const centre = loupeAt.get();
     return {
@@ -39,27 +61,28 @@ export const Loupe = memo<LoupeProps>(function Loupe({
     };
   });
   return (
-    <Animated.View testID="loupe" style={[styles.loupe, placed]}>
+    <Animated.View testID="loupe" aria-hidden style={[styles.loupe, placed]}>
       <FilmImage film={film} uri={uri} view={loupeView} />
-      <View style={StyleSheet.absoluteFill}>
-        <Svg width={2 * radius} height={2 * radius}>
-          <Path d={CROSSHAIR} stroke={palette.bar} strokeWidth={3} />
-          <Path d={CROSSHAIR} stroke={palette.orange} strokeWidth={1.25} />
-          <Circle
-            cx={radius}
-            cy={radius}
-            r={radius - 1}
-            fill="none"
-            stroke={palette.text}
-            strokeWidth={2}
-          />
-        </Svg>
-      </View>
+      {SIGHT}
+      <Animated.View style={[styles.foot, atRest]}>
+        {caption !== null && (
+          <AppText
+            variant="label"
+            color={palette.orange}
+            allowFontScaling={false}
+            style={styles.caption}
+          >
+            {caption}
+          </AppText>
+        )}
+      </Animated.View>
     </Animated.View>
   );
 });
 
 const styles = StyleSheet.create({
+  foot: { position: "absolute", left: 0, right: 0, bottom: 8, alignItems: "center" },
+  caption: { paddingHorizontal: 5, borderRadius: 4, backgroundColor: palette.veil },
   loupe: {
     position: "absolute",
     left: 0,

@@ -137,7 +137,7 @@ export function Surface<Key extends string>({
       <ToolPill atHome={sameView(resting, home)} onFit={fit}>
         {tools}
       </ToolPill>
-      {editing && <Loupe film={film} uri={uri} motion={motion} />}
+      {editing && <Loupe film={film} uri={uri} caption={editing.parked} motion={motion} />}
     </>
   );
 }

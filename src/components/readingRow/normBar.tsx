@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { palette } from "../../assets/colors";
 import { type Reading, standing, STANDING_LIMIT } from "../../ceph/measure/reading";
 
-export const BAR_WIDTH = 56;
-const DOT = 8;
+const BAR_WIDTH = 56;
+const DOT = 7;
 const PER_RANGE = BAR_WIDTH / 2 / STANDING_LIMIT;
 
 /** Places a value against its reference range, which is the lighter band. */

@@ -34,7 +34,7 @@ export function Segments<Option>({
             role={tabs ? "tab" : "radio"}
             aria-selected={tabs ? on : undefined}
             aria-checked={tabs ? undefined : on}
-            style={[styles.segment, on && styles.on]}
+            style={[styles.segment, options.length > 4 && styles.ofMany, on && styles.on]}
             onPress={() => onChoose(option)}
           >
             <AppText
@@ -67,6 +67,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: metrics.radius,
   },
+  // Too many for one row of a phone: they share two evenly.
+  ofMany: { minWidth: 92 },
   on: { backgroundColor: palette.green },
   name: { fontSize: 14 },
 });

@@ -1,4 +1,4 @@
-import { type FC, useEffect, useMemo, useState } from "react";
+import { type FC, useEffect, useState } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
@@ -8,7 +8,7 @@ import { AppText } from "../../components/appText";
 import { Button } from "../../components/button";
 import { DiscardGuard } from "../../components/discardGuard";
 import { Field } from "../../components/field";
-import { FilmCanvas, type Label, type Layer } from "../../components/filmCanvas";
+import { FilmCanvas, type Label } from "../../components/filmCanvas";
 import { FilmScreen } from "../../components/filmScreen";
 import { NudgePad } from "../../components/nudgePad";
 import { ScreenHeader } from "../../components/screenHeader";
@@ -54,16 +54,6 @@ export const CalibrationScreen: FC<CaseScreenProps<"Calibration">> = ({
     else if (saved) navigation.goBack();
   }, [navigation, saved, thenResults]);
 
-  const layers = useMemo(
-    (): Layer[] => [
-      {
-        look: "dashed",
-        color: palette.blue,
-        shapes: p1 && p2 ? [{ kind: "line", from: p1, to: p2 }] : [],
-      },
-    ],
-    [p1, p2],
-  );
   const labels = Object.entries(editing.points).map(([text, at]): Label => ({ text, at }));
   const changed = p1 !== calibration?.p1 || p2 !== calibration?.p2 || length !== savedLength;
 
@@ -77,7 +67,7 @@ export const CalibrationScreen: FC<CaseScreenProps<"Calibration">> = ({
           }
         />
       }
-      film={<FilmCanvas film={traced.film} labels={labels} layers={layers} editing={editing} />}
+      film={<FilmCanvas film={traced.film} labels={labels} editing={editing} />}
     >
       <ScrollView contentContainerStyle={styles.panel} keyboardShouldPersistTaps="handled">
         <View style={styles.tools}>

@@ -44,7 +44,7 @@ export function useSpan({ calibration, film }: Case): Span {
     setCurrent(ENDS.find((other) => other !== end && !points[other]) ?? end);
   }
 
-  const parked = inLoupe ? points[subject] : undefined;
+  const parked = inLoupe ? subject : null;
   return {
     subject,
     nudge,

@@ -59,7 +59,7 @@ export const TracingScreen: FC<CaseScreenProps<"Tracing">> = ({ traced, navigati
     points: landmarks,
     current,
     areNeighbours,
-    parked: justPlaced ? landmarks[justPlaced] : undefined,
+    parked: justPlaced,
     onPlace: tracer.place,
     onSelect: tracer.select,
     onIdle: tracer.release,

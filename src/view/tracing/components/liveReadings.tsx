@@ -1,10 +1,10 @@
 import type { FC } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { palette } from "../../../assets/colors";
 import type { Case } from "../../../ceph/case";
 import type { LandmarkCode } from "../../../ceph/landmarks";
 import { MAIN_ANALYSES, measurementsUsing } from "../../../ceph/measure/catalogue";
-import { readAll } from "../../../ceph/measure/reading";
+import { readAll, type Reading } from "../../../ceph/measure/reading";
 import { valueText } from "../../../ceph/measure/wording";
 import { AppText } from "../../../components/appText";
 import { ReadingList } from "../../../components/readingList";
@@ -14,31 +14,41 @@ interface LiveProps {
   code: LandmarkCode;
 }
 
-function liveText({ traced, code }: LiveProps): string {
+const LINE_HEIGHT = 18;
+const MAX_TEXT_SCALE = 1.3;
+
+function liveTexts({ traced, code }: LiveProps): string[] {
   const readings = readAll(measurementsUsing(code), traced);
   const measured = readings.filter(({ status }) => status === "measured");
-  const texts = (measured.length > 0 ? measured : readings).map((reading) => {
-    const name = reading.measurement.name.replace(/ \(.*\)$/, "");
-    return measured.length > 0 ? `${name} ${valueText(reading)}` : name;
-  });
-  return `${code}${measured.length > 0 ? ":" : " is used by"} ${[...new Set(texts)].join("  ·  ")}`;
+  const nameOf = ({ measurement }: Reading): string => measurement.name.replace(/ \(.*\)$/, "");
+  if (measured.length === 0) return [`${code} is used by`, ...new Set(readings.map(nameOf))];
+  return [
+    `${code} changes`,
+    ...new Set(measured.map((reading) => `${nameOf(reading)} ${valueText(reading)}`)),
+  ];
 }
 
-/** One line of the readings that a landmark changes. */
-export const LiveLine: FC<LiveProps> = (props) => (
-  <AppText
-    testID="live-readings"
-    variant="caption"
-    color={palette.textLink}
-    figures
-    centred
-    numberOfLines={1}
-    maxFontSizeMultiplier={1.3}
-    style={styles.line}
-  >
-    {liveText(props)}
-  </AppText>
-);
+/** The readings that a landmark changes: as many as fit whole on one line. */
+export const LiveLine: FC<LiveProps> = (props) => {
+  const height = LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  return (
+    <View testID="live-readings" style={[styles.line, { height }]}>
+      {liveTexts(props)
+        .slice(0, 6)
+        .map((text, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            color={index > 0 ? palette.textLink : undefined}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            style={styles.item}
+          >
+            {text}
+          </AppText>
+        ))}
+    </View>
+  );
+};
 
 /** All 28 readings, beside the film. */
 export const LiveReadings: FC<{ traced: Case }> = ({ traced }) =>
@@ -52,7 +62,15 @@ export const LiveReadings: FC<{ traced: Case }> = ({ traced }) =>
   ));
 
 const styles = StyleSheet.create({
-  line: { flexShrink: 0, paddingHorizontal: 8, paddingVertical: 2 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: 12,
+    paddingHorizontal: 8,
+    overflow: "hidden",
+  },
+  item: { lineHeight: LINE_HEIGHT },
   analysis: { gap: 6, padding: 8 },
   name: { paddingLeft: 14 },
 });
