@@ -27,6 +27,9 @@ export const createSqliteBridge = (path) => ({
   setUpWithSchema: (tag, name, sql, version) => call("setUpWithSchema", tag, path(), sql, version),
   setUpWithMigrations: (tag, name, sql, from, to) =>
     call("setUpWithMigrations", tag, path(), sql, from, to),
+  batch: (...args) => call("batch", ...args),
+  batchJSON: (tag, json) => call("batch", tag, JSON.parse(json)),
+  getLocal: (...args) => call("getLocal", ...args),
   // iOS ends a query at a damaged page as if there were no more rows.
   unsafeQueryRaw: (...args) => call("unsafeQueryRaw", ...args).catch(onIos(["SQLITE_CORRUPT"], [])),
 });

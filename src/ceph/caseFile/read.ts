@@ -42,7 +42,7 @@ function parse(bytes: Uint8Array): CaseFileJson {
 
 function decodeFilm(wrapped: string): Uint8Array {
   const base64 = wrapped.replace(/\s+/g, "");
-  if (base64.length % 4 !== 0 || /[^\w+/=-]/.test(base64)) throw damaged();
+  if (base64.length % 4 !== 0 || /[^A-Za-z0-9+/=]/.test(base64)) throw damaged();
   return toByteArray(base64);
 }
 

@@ -5,7 +5,7 @@ import { Refusal } from "../refusal";
 /** What a header reader doesn't tell: that the file is whole, and where its orientation is kept. */
 export interface Container {
   orientation: Orientation;
-  /** Byte ranges of the metadata that a decoder might turn the image by. */
+  /** Byte ranges of metadata, which can turn the image or name a patient. */
   metadata: [start: number, end: number][];
   sixteenBit: boolean;
 }
@@ -37,7 +37,10 @@ function exifOrientation(tiff: Uint8Array): Orientation {
   return 1;
 }
 
-const JPEG = { app1: 0xe1, scan: 0xda, end: 0xd9, fill: 0xff };
+const JPEG = { scan: 0xda, end: 0xd9, fill: 0xff };
+/** EXIF and XMP, IPTC, and comments. */
+const JPEG_METADATA = [0xe1, 0xed, 0xfe];
+const PNG_METADATA = ["eXIf", "tEXt", "iTXt", "zTXt"];
 const USUAL_FRAMES = [0xc0, 0xc1, 0xc2];
 /** Lossless, hierarchical, arithmetic and JPEG-LS: made by X-ray software, unread by phones. */
 const RARE_FRAMES = [0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf, 0xf7];
@@ -68,7 +71,7 @@ export function walkJpeg(bytes: Uint8Array): Container {
         "It is a 12-bit, lossless or arithmetic JPEG. Export it as an ordinary JPEG or PNG.",
       );
     }
-    if (marker !== JPEG.app1) continue;
+    if (!JPEG_METADATA.includes(marker)) continue;
     metadata.push([at, next]);
     if (textAt(bytes, at + 4, 4) === "Exif")
       orientation ??= exifOrientation(bytes.subarray(at + 10, next));
@@ -93,10 +96,8 @@ export function walkPng(bytes: Uint8Array): Container {
       if (crc32(bytes.subarray(at + 4, next - 4)) !== view.getInt32(next - 4)) throw damaged();
       hasPixels = true;
     }
-    if (type === "eXIf") {
-      container.metadata.push([at, next]);
-      container.orientation = exifOrientation(bytes.subarray(at + 8, next - 4));
-    }
+    if (PNG_METADATA.includes(type)) container.metadata.push([at, next]);
+    if (type === "eXIf") container.orientation = exifOrientation(bytes.subarray(at + 8, next - 4));
     at = next;
   }
   throw cutShort();
