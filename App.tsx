@@ -42,7 +42,10 @@ export const App: FC<AppProps> = ({ device, linking }) => {
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <OverlayHost>
                   <AppBanner />
-                  <Router linking={linking} />
+                  {/* Its own provider, so that a screen under the banner is not inset twice. */}
+                  <SafeAreaProvider>
+                    <Router linking={linking} />
+                  </SafeAreaProvider>
                   <ProblemDialog />
                 </OverlayHost>
               </ErrorBoundary>

@@ -14,6 +14,8 @@ export interface TouchEvent {
   phase: "down" | "move" | "up" | "cancel";
   /** The fingers that changed, in screen points. */
   fingers: readonly Finger[];
+  /** How many are on the film, counting any whose touch was cancelled or ignored. */
+  touching: number;
   time: number;
 }
 
@@ -167,7 +169,8 @@ export function stepTouch<Key extends string>(
   if (phase === "down") {
     const all = state.mode === "aiming" ? [state.finger, ...fingers] : [...fingers];
     const [finger] = all;
-    if (!finger || all.length > 1 || !targets) return { state: hold(all, view) };
+    if (!finger || all.length > 1 || event.touching > 1 || !targets)
+      return { state: hold(all, view) };
     const aiming: Aiming = {
       mode: "aiming",
       finger,

@@ -15,10 +15,12 @@ const check = (...args) => fc.assert(fc.property(...args), { seed: 11, numRuns: 
 /** Each event is [phase, x, y, time, finger]. */
 function play(events, targets = { points: {}, current: "S" }) {
   const result = { state: IDLE, view: fitView(stage), edits: [] };
+  let touching = 0;
   for (const [phase, x, y, time = 0, id = 0] of events) {
+    touching += { down: 1, up: -1 }[phase] ?? 0;
     const { state, view, place, select } = stepTouch(
       result.state,
-      { phase, time, fingers: [{ id, x, y }] },
+      { phase, time, touching, fingers: [{ id, x, y }] },
       { stage, view: result.view, targets },
     );
     Object.assign(result, { state, view: view ?? result.view });
@@ -69,6 +71,17 @@ test("a cancelled touch places nothing", () => {
       ["down", 9, 9],
       ["cancel", 9, 9],
       ["up", 9, 9],
+    ]).edits,
+  ).toEqual([]);
+});
+
+test("nor does a finger that lands beside a cancelled one", () => {
+  expect(
+    play([
+      ["down", 9, 9],
+      ["cancel", 9, 9],
+      ["down", 50, 50, 0, 1],
+      ["up", 50, 50, 0, 1],
     ]).edits,
   ).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { palette } from "../../assets/colors";
 import { typeface } from "../../assets/fonts";
 import { metrics } from "../../assets/metrics";
+import { useAnnouncement } from "../../hook/useAnnouncement";
 import { AppText } from "../appText";
 import { Icon } from "../icon";
 import { IconButton } from "../iconButton";
@@ -46,20 +47,23 @@ interface FieldProps extends Omit<InputBoxProps, "invalid"> {
   beside?: ReactNode;
 }
 
-export const Field: FC<FieldProps> = ({ error, beside, ...input }) => (
-  <View style={styles.field}>
-    <AppText variant="strong">{input.label}</AppText>
-    <View style={styles.line}>
-      <InputBox invalid={Boolean(error)} {...input} />
-      {beside}
+export const Field: FC<FieldProps> = ({ error, beside, ...input }) => {
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      <AppText variant="strong">{input.label}</AppText>
+      <View style={styles.line}>
+        <InputBox invalid={Boolean(error)} {...input} />
+        {beside}
+      </View>
+      {error ? (
+        <AppText variant="note" role="alert" color={palette.textError}>
+          {error}
+        </AppText>
+      ) : null}
     </View>
-    {error ? (
-      <AppText variant="note" role="alert" color={palette.textError}>
-        {error}
-      </AppText>
-    ) : null}
-  </View>
-);
+  );
+};
 
 interface SearchFieldProps {
   label: string;

@@ -114,7 +114,7 @@ export function createController<Key extends string>(
     target: () => view,
     jumpTo(next) {
       // A finger that is down was aiming at what the old view showed.
-      touch({ phase: "cancel", fingers: [], time: 0 });
+      touch({ phase: "cancel", fingers: [], touching: 0, time: 0 });
       show(next);
       rest();
     },

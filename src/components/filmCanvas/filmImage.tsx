@@ -29,7 +29,8 @@ function layoutDensity(): number {
 const USES_FILTERS = Platform.OS === "android";
 
 const filterStyle = ({ inverted, brightness, contrast }: Tone): ViewStyle => ({
-  filter: [{ invert: Number(inverted) }, { brightness }, { contrast }],
+  // Android applies colour filters from last to first.
+  filter: [{ contrast }, { brightness }, { invert: Number(inverted) }],
 });
 
 function blendStyle({ mode, grey }: BlendLayer): ViewStyle {

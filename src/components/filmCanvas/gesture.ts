@@ -7,8 +7,13 @@ import { isEcho } from "../tappable/echo";
  * start and let a three-finger tap through.
  */
 export function touchGesture(onTouch: (event: TouchEvent) => void): PanGesture {
-  const send = (phase: TouchEvent["phase"], { changedTouches }: GestureTouchEvent): void =>
-    onTouch({ phase, fingers: changedTouches, time: Date.now() });
+  const send = (phase: TouchEvent["phase"], event: GestureTouchEvent): void =>
+    onTouch({
+      phase,
+      fingers: event.changedTouches,
+      touching: event.numberOfTouches,
+      time: Date.now(),
+    });
 
   // Callbacks that are written in the chain, or named in it, would be made into worklets.
   const on = {

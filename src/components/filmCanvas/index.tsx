@@ -50,7 +50,7 @@ export function FilmCanvas<Key extends string>(props: CanvasProps<Key>): ReactEl
     if (!uri || !viewport)
       return (
         <ActivityIndicator
-          aria-label="Loading the film"
+          accessibilityLabel="Loading the film"
           color={palette.green}
           style={styles.loading}
         />

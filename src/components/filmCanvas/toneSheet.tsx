@@ -39,7 +39,7 @@ const Level: FC<LevelProps> = ({ name, factor, onChange }) => {
           onPress={() => set(step - 1)}
         />
         <Slider
-          aria-label={name}
+          accessibilityLabel={name}
           aria-valuenow={step}
           aria-valuemin={-STEPS}
           aria-valuemax={STEPS}

@@ -2,6 +2,7 @@ import type { FC } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
+import { useAnnouncement } from "../../hook/useAnnouncement";
 import { AppText } from "../appText";
 import { Icon, type IconName } from "../icon";
 import { Link, type LinkProps } from "../link";
@@ -20,21 +21,24 @@ export const Notice: FC<NoticeProps> = ({
   warning,
   actions,
   style,
-}) => (
-  <View role={warning ? "alert" : "status"} aria-live="polite" style={[styles.notice, style]}>
-    <Icon
-      name={warning ? "warning-outline" : icon}
-      size={20}
-      color={warning ? palette.orange : palette.textLink}
-    />
-    <AppText variant="note" style={styles.text}>
-      {text}
-    </AppText>
-    {actions?.map((action) => (
-      <Link key={action.title} {...action} />
-    ))}
-  </View>
-);
+}) => {
+  useAnnouncement(warning ? text : null);
+  return (
+    <View role={warning ? "alert" : "status"} aria-live="polite" style={[styles.notice, style]}>
+      <Icon
+        name={warning ? "warning-outline" : icon}
+        size={20}
+        color={warning ? palette.orange : palette.textLink}
+      />
+      <AppText variant="note" style={styles.text}>
+        {text}
+      </AppText>
+      {actions?.map((action) => (
+        <Link key={action.title} {...action} />
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   notice: {

@@ -49,7 +49,8 @@ export const OverlayHost: FC<{ children: ReactNode }> = ({ children }) => {
   const top = Object.values(layers).at(-1);
   return (
     <LayersContext value={setLayers}>
-      <View style={styles.fill} aria-hidden={Boolean(top)}>
+      {/* Never flattened, or a phone would move every screen to a new parent as it is hidden. */}
+      <View style={styles.fill} collapsable={false} aria-hidden={Boolean(top)}>
         {children}
       </View>
       {top && (

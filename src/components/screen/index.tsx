@@ -1,6 +1,6 @@
 import type { FC, ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { SafeAreaView, useSafeAreaFrame } from "react-native-safe-area-context";
 import { palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
 
@@ -11,13 +11,21 @@ interface ScreenProps {
 }
 
 /** Keeps a screen's content clear of the system bars and the keyboard. */
-export const Screen: FC<ScreenProps> = ({ wide, children }) => (
-  <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
-    <SafeAreaView style={styles.fill}>
-      <View style={[styles.fill, !wide && styles.column]}>{children}</View>
-    </SafeAreaView>
-  </KeyboardAvoidingView>
-);
+export const Screen: FC<ScreenProps> = ({ wide, children }) => {
+  const { y } = useSafeAreaFrame();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={y}
+      role="main"
+      style={styles.screen}
+    >
+      <SafeAreaView style={styles.fill}>
+        <View style={[styles.fill, !wide && styles.column]}>{children}</View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+};
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.screen },

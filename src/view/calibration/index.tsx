@@ -1,6 +1,6 @@
-import { type FC, useEffect, useState } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
-import { palette } from "../../assets/colors";
+import { type FC, useEffect, useRef, useState } from "react";
+import { Keyboard, ScrollView, StyleSheet, type TextInput, View } from "react-native";
+
 import { metrics } from "../../assets/metrics";
 import { spanAdvice } from "../../ceph/calibration";
 import { Refusal } from "../../ceph/refusal";
@@ -36,6 +36,14 @@ export const CalibrationScreen: FC<CaseScreenProps<"Calibration">> = ({
   const input = JSON.stringify([p1, p2, length]);
   const [refusal, setRefusal] = useState<{ input: string; cause: string }>();
 
+  const error = refusal?.input === input ? refusal.cause : null;
+
+  const panel = useRef<ScrollView>(null);
+  const field = useRef<TextInput>(null);
+  function revealField(): void {
+    if (error || field.current?.isFocused()) panel.current?.scrollToEnd({ animated: false });
+  }
+
   function save(): void {
     Keyboard.dismiss();
     try {
@@ -69,7 +77,13 @@ export const CalibrationScreen: FC<CaseScreenProps<"Calibration">> = ({
       }
       film={<FilmCanvas film={traced.film} labels={labels} editing={editing} />}
     >
-      <ScrollView contentContainerStyle={styles.panel} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={panel}
+        onLayout={revealField}
+        onContentSizeChange={revealField}
+        contentContainerStyle={styles.panel}
+        keyboardShouldPersistTaps="handled"
+      >
         <View style={styles.tools}>
           <View style={styles.ends}>
             <Segments
@@ -83,14 +97,17 @@ export const CalibrationScreen: FC<CaseScreenProps<"Calibration">> = ({
           </View>
           <NudgePad disabled={!editing.points[subject]} onNudge={nudge} />
         </View>
-        <AppText variant="note" figures aria-live="polite" style={styles.advice}>
-          {spanAdvice(p1, p2)}
-        </AppText>
+        <View aria-live="polite" style={styles.advice}>
+          <AppText variant="note" figures>
+            {spanAdvice(p1, p2)}
+          </AppText>
+        </View>
         <Field
           label="Known length (mm)"
           inputMode="decimal"
           value={length}
-          error={refusal?.input === input ? refusal.cause : null}
+          ref={field}
+          error={error}
           beside={<Button title="Save calibration" style={styles.save} onPress={save} />}
           onChangeText={setLength}
           onSubmitEditing={save}
