@@ -1,3 +1,4 @@
+import { boundingBox, type Box } from "./geometry";
 import type { Points } from "./landmarks";
 import { parseLine, type Segment } from "./measure/lines";
 
@@ -21,3 +22,9 @@ const LINES = [
 /** A tracing as its planes and tooth axes, as far as its landmarks are placed. */
 export const outlineOf = (points: Points): Segment[] =>
   LINES.filter((line) => line.codes.every((code) => points[code])).map((line) => line.at(points));
+
+/** The box round some tracings, once one has enough points for that to beat the whole film. */
+export function frameOfTracings(...tracings: Points[]): Box | undefined {
+  const lists = tracings.map((points) => Object.values(points));
+  return lists.some((list) => list.length >= 8) ? boundingBox(lists.flat()) : undefined;
+}

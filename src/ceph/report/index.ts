@@ -6,7 +6,7 @@ import { distance } from "../geometry";
 import { LANDMARK_CODES } from "../landmarks";
 import { type Analysis, MAIN_ANALYSES, MORE_ANALYSES } from "../measure/catalogue";
 import { normSource, OUTSIDE_RANGE } from "../measure/wording";
-import { filmFigure } from "./filmFigure";
+import { tracingFigure, wholeFilm } from "./filmFigure";
 import { html, type Markup } from "./markup";
 import { REPORT_STYLES } from "./styles";
 import { analysisTable, differenceTable, offsetTable } from "./tables";
@@ -31,13 +31,18 @@ const sheet = (traced: Case, title: string, body: Markup): Markup =>
     ${body}
   </section>`;
 
-const sources = (analyses: Analysis[]): Markup =>
-  html`<footer>
-    <p>
-      ◆ marks a value ${OUTSIDE_RANGE}. Deviation is the value less the norm. Measured with Acetate.
-    </p>
-    ${analyses.map((analysis) => html`<p><b>${analysis.name}.</b> ${analysis.scope} ${normSource(analysis)}</p>`)}
-  </footer>`;
+/** Analyses in two columns, the second beginning at `split`, and then their sources. */
+const tables = (analyses: Analysis[], split: number, traced: Case): Markup =>
+  html`<div class="columns">
+      ${[analyses.slice(0, split), analyses.slice(split)].map((column) => html`<div>${column.map((analysis) => analysisTable(analysis, traced))}</div>`)}
+    </div>
+    <footer>
+      <p>
+        ◆ marks a value ${OUTSIDE_RANGE}. Deviation is the value less the norm. Measured with
+        Acetate.
+      </p>
+      ${analyses.map((analysis) => html`<p><b>${analysis.name}.</b> ${analysis.scope} ${normSource(analysis)}</p>`)}
+    </footer>`;
 
 function calibrationText({ calibration }: Case): string {
   if (!calibration) return "Not calibrated, so there are no millimetre readings.";
@@ -46,37 +51,33 @@ function calibrationText({ calibration }: Case): string {
 }
 
 function casePage(traced: Case, filmBytes: Uint8Array | null): Markup {
-  const unplaced = LANDMARK_CODES.filter((code) => !traced.landmarks[code]);
+  const { film, landmarks, calibration } = traced;
+  const unplaced = LANDMARK_CODES.filter((code) => !landmarks[code]);
   return html`<div class="columns">
-      <div>
-        ${filmFigure(traced.film, filmBytes, traced.landmarks)}
+      <div class="figure">${tracingFigure(film, landmarks)}</div>
+      <div class="facts">
+        ${wholeFilm(film, filmBytes)}
+        <h2>Film</h2>
+        <p>
+          ${film.width} × ${film.height} px.
+          ${!filmBytes && "The film is missing from this device."}
+        </p>
         <h2>Landmarks</h2>
         <p>
-          ${LANDMARK_CODES.length - unplaced.length} of ${LANDMARK_CODES.length} placed, on a film
-          of ${traced.film.width} × ${traced.film.height} px.
+          ${LANDMARK_CODES.length - unplaced.length} of ${LANDMARK_CODES.length} placed.
           ${unplaced.length > 0 && `Not placed: ${unplaced.join(", ")}.`}
         </p>
         <h2>Calibration</h2>
-        <p>
-          ${calibrationText(traced)} <b>${scaleWarning(traced.landmarks, traced.calibration)}</b>
-        </p>
+        <p>${calibrationText(traced)} <b>${scaleWarning(landmarks, calibration)}</b></p>
       </div>
-      <div>${MAIN_ANALYSES.map((analysis) => analysisTable(analysis, traced))}</div>
     </div>
-    ${sources(MAIN_ANALYSES)}`;
+    ${tables(MAIN_ANALYSES, 1, traced)}`;
 }
 
-const morePage = (traced: Case): Markup =>
-  html`${MORE_ANALYSES.map((analysis) => analysisTable(analysis, traced))} ${sources(MORE_ANALYSES)}`;
-
-const comparisonPage = (
-  traced: Case,
-  filmBytes: Uint8Array | null,
-  comparison: Comparison,
-): Markup =>
+const comparisonPage = (traced: Case, comparison: Comparison): Markup =>
   html`<div class="columns">
     <div>
-      ${filmFigure(traced.film, filmBytes, traced.landmarks, comparison.overlay)}
+      ${tracingFigure(traced.film, traced.landmarks, comparison.overlay)}
       ${comparison.offsets.length > 0 && offsetTable(comparison.offsets)}
     </div>
     <div>
@@ -107,7 +108,7 @@ export const reportHtml = (
       </head>
       <body>
         ${sheet(traced, "Cephalometric tracing", casePage(traced, filmBytes))}
-        ${moreAnalyses && sheet(traced, "More analyses", morePage(traced))}
-        ${comparison && sheet(traced, "Comparison", comparisonPage(traced, filmBytes, comparison))}
+        ${moreAnalyses && sheet(traced, "More analyses", tables(MORE_ANALYSES, 2, traced))}
+        ${comparison && sheet(traced, "Comparison", comparisonPage(traced, comparison))}
       </body>
     </html>`.html;

@@ -64,7 +64,13 @@ export const REPORT_STYLES = html`<style>
   svg {
     display: block;
     width: 100%;
-    max-height: 125mm;
+  }
+  .columns > .figure {
+    flex: 0 0 128mm;
+    margin-bottom: 2mm;
+  }
+  .facts svg {
+    max-height: 55mm;
   }
   table {
     width: 100%;
@@ -75,7 +81,7 @@ export const REPORT_STYLES = html`<style>
   }
   th,
   td {
-    padding: 0.7mm 0 0.7mm 1.5mm;
+    padding: 0.35mm 0 0.35mm 1.5mm;
     text-align: right;
     vertical-align: top;
     border-bottom: 0.4pt solid #bbb;
@@ -101,10 +107,7 @@ export const REPORT_STYLES = html`<style>
     margin-top: 2mm;
     font-size: 7pt;
   }
-  .dense td {
-    padding-top: 0.35mm;
-    padding-bottom: 0.35mm;
-  }
+
   .flagged {
     font-weight: 700;
   }

@@ -26,6 +26,7 @@ export const ScreenHeader: FC<HeaderProps> = ({ title, subtitle, left, action })
         <AppText
           variant={subtitle ? "heading" : "title"}
           role="heading"
+          aria-level={1}
           centred
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}

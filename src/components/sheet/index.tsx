@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: metrics.gutter,
     paddingVertical: metrics.gap,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { paddingHorizontal: metrics.gutter, paddingBottom: metrics.gutter, gap: metrics.gap },
 });

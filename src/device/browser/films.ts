@@ -1,8 +1,8 @@
 import { createStore, del, get, keys, set } from "idb-keyval";
-import { Image } from "react-native";
-import type { Device, FilmStore } from "..";
+import type { FilmStore } from "..";
 
-const blobOf = (bytes: Uint8Array, type: string): Blob => new Blob([bytes as BlobPart], { type });
+export const blobOf = (bytes: Uint8Array, type: string): Blob =>
+  new Blob([bytes as BlobPart], { type });
 
 export function createFilmStore(): FilmStore {
   const store = createStore("acetate-films", "films");
@@ -22,14 +22,3 @@ export function createFilmStore(): FilmStore {
     list: () => keys<string>(store),
   };
 }
-
-export const imageSize: Device["imageSize"] = async (bytes, mime) => {
-  const uri = URL.createObjectURL(blobOf(bytes, mime));
-  try {
-    return await new Promise((resolve, reject) =>
-      Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
-    );
-  } finally {
-    URL.revokeObjectURL(uri);
-  }
-};

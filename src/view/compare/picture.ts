@@ -1,13 +1,10 @@
 import { palette } from "../../assets/colors";
 import type { Comparison } from "../../ceph/compare/comparison";
 import { markerShapes } from "../../ceph/figure";
-import { boundingBox, type Box } from "../../ceph/geometry";
+import type { Box } from "../../ceph/geometry";
 import { lineShapes } from "../../ceph/measure/drawing";
-import { outlineOf } from "../../ceph/outline";
+import { frameOfTracings, outlineOf } from "../../ceph/outline";
 import type { Label, Layer } from "../../components/filmCanvas";
-
-/** With fewer points than this, the whole film is a better view than their box. */
-const ENOUGH_TO_FRAME = 8;
 
 export const INKS = { mine: palette.green, theirs: palette.orange };
 
@@ -24,7 +21,7 @@ export function pictureOf({ mine: { landmarks }, overlay, offsets, sameFilm }: C
         { look: "line", color: INKS.mine, shapes: lineShapes(outlineOf(landmarks)) },
         { look: "dashed", color: INKS.theirs, shapes: lineShapes(outlineOf(overlay)) },
       ];
-  const all = [...Object.values(landmarks), ...Object.values(overlay)];
+
   return {
     layers: [
       ...lines,
@@ -32,6 +29,6 @@ export function pictureOf({ mine: { landmarks }, overlay, offsets, sameFilm }: C
       { look: "dots", color: INKS.mine, shapes: markerShapes(landmarks, "circle", 3) },
     ],
     labels: Object.entries(landmarks).map(([text, at]) => ({ text, at, optional: true })),
-    frame: all.length >= ENOUGH_TO_FRAME ? boundingBox(all) : undefined,
+    frame: frameOfTracings(landmarks, overlay),
   };
 }
