@@ -25,8 +25,6 @@ execFileSync(
       ...process.env,
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
-      EXPO_UNSTABLE_TREE_SHAKING: "1",
-      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
     },
   },
 );
