@@ -14,15 +14,14 @@ export class Installation {
 
   /** `kill` ends every process of the browser at once, with no chance to save. */
   async launch(
-    beforeVisit?: (app: Driver) => Promise<unknown>,
+    enter = (app: Driver): Promise<void> => app.visit(this.url),
   ): Promise<{ app: Driver; kill(): Promise<void> }> {
     const context = await chromium.launchPersistentContext(this.folder, {
       ...launchOptions,
       ...PHONE,
     });
     const app = await Driver.attach(await context.newPage());
-    await beforeVisit?.(app);
-    await app.visit(this.url);
+    await enter(app);
     const browser = await context.browser()!.newBrowserCDPSession();
     const { processInfo } = await browser.send("SystemInfo.getProcessInfo");
 

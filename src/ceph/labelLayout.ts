@@ -1,4 +1,13 @@
-import { type Box, distance, heading, type Point, type Size, vector } from "./geometry";
+import {
+  type Box,
+  contains,
+  distance,
+  grown,
+  heading,
+  type Point,
+  type Size,
+  vector,
+} from "./geometry";
 
 /** Points between a marker's centre and the nearest edge of its label. */
 const GAP = 8;
@@ -40,25 +49,20 @@ export function layOutLabels(
   return requests.map((request) => {
     const { at } = request;
     if (!within({ ...at, width: 0, height: 0 }, viewport)) return null;
-    const others = markers
-      .filter((marker) => marker !== at)
-      .sort((a, b) => distance(a, at) - distance(b, at));
-    const [nearest] = others;
-    if (nearest && distance(nearest, at) < request.elbowRoom) return null;
-    const blocked = [
-      ...taken,
-      ...others.map(({ x, y }) => ({
-        x: x - MARKER,
-        y: y - MARKER,
-        width: 2 * MARKER,
-        height: 2 * MARKER,
-      })),
-    ];
+    const others = markers.filter((marker) => marker !== at);
+    const gaps = others.map((marker) => distance(marker, at));
+    const least = Math.min(...gaps);
+    if (least < request.elbowRoom) return null;
+    const nearest = others[gaps.indexOf(least)];
     const away = nearest ? heading(vector(nearest, at)) : -Math.PI / 4;
-    const box = TURNS.map((turn) => beside(request, away + (turn * Math.PI) / 4)).find(
-      (tried) => within(tried, viewport) && !blocked.some((other) => overlap(tried, other)),
-    );
-    if (box) taken.push(box);
-    return box ?? null;
+    for (const turn of TURNS) {
+      const box = beside(request, away + (turn * Math.PI) / 4);
+      const reach = grown(box, MARKER);
+      if (!within(box, viewport) || taken.some((other) => overlap(box, other))) continue;
+      if (others.some((marker) => contains(reach, marker))) continue;
+      taken.push(box);
+      return box;
+    }
+    return null;
   });
 }

@@ -1,5 +1,4 @@
 import type { Case, CaseSummary, Film, OpenCase } from "../ceph/case";
-import type { ShownImage } from "../device";
 
 export interface Preferences {
   quickTrace: boolean;
@@ -38,8 +37,8 @@ export interface CaseRepository {
 
   /** The original bytes, or null if the film is missing. */
   readFilm(film: Film): Promise<Uint8Array | null>;
-  /** The pixels as stored, with no orientation tag to act on, or null if the film is missing. */
-  showFilm(film: Film): Promise<ShownImage | null>;
+  /** An address for the pixels as stored, with no orientation tag, or null if the film is missing. */
+  showFilm(film: Film): Promise<string | null>;
 
   loadPreferences(): Promise<Preferences>;
   savePreferences(preferences: Preferences): Promise<void>;

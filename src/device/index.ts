@@ -17,17 +17,12 @@ export interface DatabaseConnection {
   commit(): Promise<void>;
 }
 
-/** A stored image, as an `Image` can show it. */
-export interface ShownImage {
-  uri: string;
-  release(): void;
-}
-
 /** Film bytes by name. A film is stored whole or not at all. */
 export interface FilmStore {
   put(name: string, bytes: Uint8Array, mime: FilmMime): Promise<void>;
   read(name: string): Promise<Uint8Array | null>;
-  show(name: string): Promise<ShownImage | null>;
+  /** An address for an `Image`, good until another film is shown. */
+  show(name: string): Promise<string | null>;
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;
 }

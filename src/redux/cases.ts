@@ -33,11 +33,19 @@ export const refreshList = (): Thunk => (dispatch, getState) => {
   if (held.length > 0) dispatch(casesListed(held.map(({ edited }) => summarise(edited))));
 };
 
-export const openCase = (id: string): Attempt =>
-  reported("This case can't be opened", async (dispatch) => {
-    dispatch(caseOpened(await dispatch(loadCase(id))));
+const activate =
+  (open: OpenCase): Thunk<Promise<true>> =>
+  async (dispatch, _, { repository }) => {
+    // A film that can't be read must not keep its readings from being shown.
+    const filmUri = await repository.showFilm(open.film).catch(() => null);
+    dispatch(caseOpened({ open, filmUri }));
     return true;
-  });
+  };
+
+export const openCase = (id: string): Attempt =>
+  reported("This case can't be opened", async (dispatch) =>
+    dispatch(activate(await dispatch(loadCase(id)))),
+  );
 
 /** Stores new cases and opens the first. */
 export const addCases = (addition: Addition): Attempt =>
@@ -45,8 +53,7 @@ export const addCases = (addition: Addition): Attempt =>
     await repository.addCases(addition);
     if (addition.replaces) dispatch(caseDeleted(addition.replaces));
     dispatch(casesListed(addition.cases.map(summarise)));
-    dispatch(caseOpened({ ...addition.cases[0]!, history: [] }));
-    return true;
+    return dispatch(activate({ ...addition.cases[0]!, history: [] }));
   });
 
 export const renameCase =

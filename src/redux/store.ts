@@ -9,7 +9,7 @@ import type { Device } from "../device";
 import { librarySlice } from "./librarySlice";
 import { noticeSlice } from "./noticeSlice";
 import { preferencesSlice } from "./preferencesSlice";
-import { toneSlice } from "./toneSlice";
+import { viewingSlice } from "./viewingSlice";
 import { workSlice } from "./workSlice";
 
 export interface Services {
@@ -17,7 +17,7 @@ export interface Services {
   repository: CaseRepository;
 }
 
-const reducer = combineSlices(librarySlice, workSlice, preferencesSlice, toneSlice, noticeSlice);
+const reducer = combineSlices(librarySlice, workSlice, preferencesSlice, viewingSlice, noticeSlice);
 
 export const createStore = (services: Services, preferences: Preferences) =>
   configureStore({

@@ -21,11 +21,12 @@ export const workSlice = createSlice({
   name: "work",
   initialState: { activeId: null, held: {} } as WorkState,
   reducers: {
-    caseOpened(state, { payload }: PayloadAction<OpenCase>) {
+    caseOpened(state, action: PayloadAction<{ open: OpenCase; filmUri: string | null }>) {
+      const { open } = action.payload;
       for (const [id, held] of Object.entries(original(state)!.held))
         if (!isUnsaved(held)) delete state.held[id];
-      state.held[payload.id] ??= { edited: payload, stored: payload };
-      state.activeId = payload.id;
+      state.held[open.id] ??= { edited: open, stored: open };
+      state.activeId = open.id;
     },
     caseEdited(state, { payload }: PayloadAction<OpenCase>) {
       const held = state.held[payload.id];

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { FC } from "react";
+import { type FC, memo } from "react";
 import { useAppSelector } from "../hook";
 import { selectActiveCase } from "../redux/selectors";
 import type { CaseScreenProps, Routes, ScreenProps } from "./routes";
@@ -8,12 +8,13 @@ import type { CaseScreenProps, Routes, ScreenProps } from "./routes";
 export function withCase<Name extends keyof Routes>(
   Screen: FC<CaseScreenProps<Name>>,
 ): FC<ScreenProps<Name>> {
+  const Shown = memo(Screen);
   return function CaseScreen(props) {
     const focused = useIsFocused();
     const traced = useAppSelector(
       selectActiveCase,
       (a, b) => a === b || (!focused && a?.id === b?.id),
     );
-    return traced ? <Screen key={traced.id} {...props} traced={traced} /> : null;
+    return traced ? <Shown key={traced.id} {...props} traced={traced} /> : null;
   };
 }

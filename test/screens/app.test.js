@@ -37,8 +37,9 @@ async function press(...names) {
 
 /** Gives the canvas a size at which a point on screen is four pixels of the practice film. */
 async function layOutFilm() {
-  const spinner = await screen.findByLabelText("Loading the film", {}, PATIENT);
-  fireEvent(spinner, "layout", { nativeEvent: { layout: { width: 400, height: 500 } } });
+  fireEvent(await screen.findByTestId("canvas", {}, PATIENT), "layout", {
+    nativeEvent: { layout: { width: 400, height: 500 } },
+  });
   await screen.findByTestId("film", {}, PATIENT);
 }
 

@@ -127,7 +127,7 @@ describe("films", () => {
     const { films } = createPhoneDevice();
     expect(await films.list()).toEqual(["a"]);
     expect(await films.read("a")).toEqual(BYTES);
-    expect((await films.show("a")).uri).toBe(`${Paths.document.uri}films/a`);
+    expect(await films.show("a")).toBe(`${Paths.document.uri}films/a`);
     await films.remove("a");
     expect(await films.list()).toEqual([]);
   });

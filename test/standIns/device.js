@@ -48,7 +48,7 @@ export function createTestDevice() {
     films: {
       put: async (name, bytes) => void files.set(name, bytes),
       read: async (name) => files.get(name) ?? null,
-      show: async (name) => (files.has(name) ? { uri: `file:///${name}`, release() {} } : null),
+      show: async (name) => (files.has(name) ? `file:///${name}` : null),
       remove: async (name) => void files.delete(name),
       list: async () => [...files.keys()],
     },

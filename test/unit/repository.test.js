@@ -105,7 +105,7 @@ test("a turned film keeps its original bytes, and is shown without its tag", asy
   const film = await examineFilm(device, filmBytes);
   expect(film).toMatchObject({ width: PRACTICE.height, height: PRACTICE.width, orientation: 6 });
   await repository.addCases({ cases: [{ ...sampleCase({ id: "b" }), film }], filmBytes });
-  const { uri } = await repository.showFilm(film);
+  const uri = await repository.showFilm(film);
   expect(filmBytes.equals(await repository.readFilm(film))).toBe(true);
   expect(PRACTICE.bytes.equals(device.files.get(uri.replace("file:///", "")))).toBe(true);
 });

@@ -53,7 +53,7 @@ export const AnalysisView: FC<AnalysisViewProps> = ({ traced, analyses }) => {
       <ScrollView ref={scroller} contentContainerStyle={styles.content}>
         {warning && <Notice warning text={warning} />}
         {analysis.scope && <Notice text={analysis.scope} />}
-        <ReadingList readings={readings} />
+        <ReadingList traced={traced} readings={readings} />
         {readings.some(({ norms }) => norms[0]?.sex) && (
           <Notice
             icon="male-female-outline"

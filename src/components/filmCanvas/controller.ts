@@ -52,6 +52,7 @@ export function createController<Key extends string>(
   let view = initial;
   let touches = IDLE;
   let gliding = false;
+  let awaitingFrame = false;
   let wheelTimer: ReturnType<typeof setTimeout> | undefined;
 
   function show(next: ViewTransform): void {
@@ -59,6 +60,17 @@ export function createController<Key extends string>(
     gliding = false;
     // A copy, because a glide changes the object that it starts from.
     motion.view.set({ ...next });
+  }
+
+  /** A browser reports each finger of a pinch by itself, and one drawing serves them all. */
+  function showThisFrame(next: ViewTransform): void {
+    view = next;
+    if (awaitingFrame) return;
+    awaitingFrame = true;
+    requestAnimationFrame(() => {
+      awaitingFrame = false;
+      show(view);
+    });
   }
 
   /** Holds the film where the eye sees it. */
@@ -92,7 +104,8 @@ export function createController<Key extends string>(
     stopGlide();
     const step = stepTouch(touches, event, { stage, view, targets: editing ?? null });
     touches = step.state;
-    if (step.view) show(step.view);
+    if (step.view && event.fingers.length < event.touching) showThisFrame(step.view);
+    else if (step.view) show(step.view);
     motion.aim.set(step.aim?.at ?? null);
     motion.aimedKey.set(step.aim?.key ?? null);
     showLoupe(

@@ -46,7 +46,7 @@ export const FilmImage = memo<FilmImageProps>(function FilmImage({
   testID,
   onError,
 }) {
-  const tone = useAppSelector((state) => state.tone);
+  const tone = useAppSelector((state) => state.viewing.tone);
   const layers = blendLayers(tone);
   const density = layoutDensity();
   const width = film.width / density;

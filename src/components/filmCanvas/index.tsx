@@ -1,8 +1,15 @@
-import { type ReactElement, useCallback, useState } from "react";
-import { ActivityIndicator, type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import {
+  type ReactElement,
+  useCallback,
+  useLayoutEffect,
+  useReducer,
+  useRef,
+  useState,
+} from "react";
+import { StyleSheet, View } from "react-native";
 import { palette } from "../../assets/colors";
 import type { Size } from "../../ceph/geometry";
-import { useFilmUri } from "../../hook/useFilmUri";
+import { useAppSelector } from "../../hook";
 import { EmptyState } from "../emptyState";
 import { type CanvasProps, Surface } from "./surface";
 
@@ -11,24 +18,27 @@ export type { Layer } from "./figureLayer";
 export type { Label } from "./labels";
 export type { CanvasHandle } from "./surface";
 
-/** The one canvas behind every screen that shows a film. It fills its parent. */
+/** A hidden screen has no size, and the two ways of measuring round differently. */
+function resized(old: Size | null, { width, height }: Size): Size | null {
+  const same = old && Math.abs(old.width - width) < 1 && Math.abs(old.height - height) < 1;
+  return same || !width || !height ? old : { width, height };
+}
+
+/** The one canvas behind every screen that shows the active case's film. It fills its parent. */
 export function FilmCanvas<Key extends string>(props: CanvasProps<Key>): ReactElement {
-  const uri = useFilmUri(props.film);
-  const [viewport, setViewport] = useState<Size | null>(null);
+  const uri = useAppSelector((state) => state.viewing.filmUri);
+  const [viewport, resize] = useReducer(resized, null);
   const [broken, setBroken] = useState(false);
   const onError = useCallback(() => setBroken(true), []);
 
-  function measure({
-    nativeEvent: {
-      layout: { width, height },
-    },
-  }: LayoutChangeEvent): void {
-    // A screen that is hidden behind another has no size.
-    if (width === 0 || height === 0) return;
-    setViewport((old) => (old?.width === width && old.height === height ? old : { width, height }));
-  }
+  // Measured before the first paint, since onLayout comes a frame or two later.
+  const canvas = useRef<View>(null);
+  useLayoutEffect(
+    () => resize({ width: canvas.current!.offsetWidth, height: canvas.current!.offsetHeight }),
+    [],
+  );
 
-  function content(): ReactElement {
+  function content(): ReactElement | null {
     if (uri === null) {
       return (
         <EmptyState
@@ -47,19 +57,16 @@ export function FilmCanvas<Key extends string>(props: CanvasProps<Key>): ReactEl
         />
       );
     }
-    if (!uri || !viewport)
-      return (
-        <ActivityIndicator
-          accessibilityLabel="Loading the film"
-          color={palette.green}
-          style={styles.loading}
-        />
-      );
-    return <Surface {...props} uri={uri} viewport={viewport} onError={onError} />;
+    return viewport && <Surface {...props} uri={uri} viewport={viewport} onError={onError} />;
   }
 
   return (
-    <View style={styles.canvas} onLayout={measure}>
+    <View
+      ref={canvas}
+      testID="canvas"
+      style={styles.canvas}
+      onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
+    >
       {content()}
     </View>
   );
@@ -67,5 +74,4 @@ export function FilmCanvas<Key extends string>(props: CanvasProps<Key>): ReactEl
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: "hidden", backgroundColor: palette.bar },
-  loading: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { metrics } from "../../assets/metrics";
 import { clamp } from "../../ceph/geometry";
 import { PLAIN_TONE } from "../../ceph/tone";
 import { useAppDispatch, useAppSelector } from "../../hook";
-import { toneChanged } from "../../redux/toneSlice";
+import { toneChanged } from "../../redux/viewingSlice";
 import { AppText } from "../appText";
 import { CheckRow } from "../checkRow";
 import { IconButton } from "../iconButton";
@@ -67,7 +67,7 @@ const Level: FC<LevelProps> = ({ name, factor, onChange }) => {
 
 export const ToneSheet: FC<{ onClose(): void }> = ({ onClose }) => {
   const dispatch = useAppDispatch();
-  const tone = useAppSelector((state) => state.tone);
+  const tone = useAppSelector((state) => state.viewing.tone);
   return (
     <Sheet title="Adjust view" onClose={onClose} clear>
       <View>

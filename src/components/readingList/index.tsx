@@ -2,15 +2,20 @@ import type { FC } from "react";
 import { StyleSheet, View } from "react-native";
 import { palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
+import type { Case } from "../../ceph/case";
 import type { Reading } from "../../ceph/measure/reading";
-import { useAppSelector } from "../../hook";
 import { useCaseLinks } from "../../hook/useCaseLinks";
-import { selectLandmarksToCheck } from "../../redux/selectors";
+import { useLandmarksToCheck } from "../../hook/useLandmarksToCheck";
 import { ReadingRow } from "../readingRow";
 
-export const ReadingList: FC<{ readings: Reading[] }> = ({ readings }) => {
+interface ReadingListProps {
+  traced: Case;
+  readings: Reading[];
+}
+
+export const ReadingList: FC<ReadingListProps> = ({ traced, readings }) => {
   const links = useCaseLinks();
-  const toCheck = useAppSelector(selectLandmarksToCheck);
+  const toCheck = useLandmarksToCheck(traced);
   return (
     <View style={styles.card}>
       {readings.map((reading, index) => (

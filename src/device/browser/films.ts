@@ -6,6 +6,7 @@ export const blobOf = (bytes: Uint8Array, type: string): Blob =>
 
 export function createFilmStore(): FilmStore {
   const store = createStore("acetate-films", "films");
+  const shown = new Image();
   return {
     put: (name, bytes, mime) => set(name, blobOf(bytes, mime), store),
     async read(name) {
@@ -15,8 +16,10 @@ export function createFilmStore(): FilmStore {
     async show(name) {
       const blob = await get<Blob>(name, store);
       if (!blob) return null;
-      const uri = URL.createObjectURL(blob);
-      return { uri, release: () => URL.revokeObjectURL(uri) };
+      URL.revokeObjectURL(shown.src);
+      // Loading begins now, while the screen that will show it is still being built.
+      shown.src = URL.createObjectURL(blob);
+      return shown.src;
     },
     remove: (name) => del(name, store),
     list: () => keys<string>(store),

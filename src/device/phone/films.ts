@@ -25,7 +25,7 @@ export function createFilmStore(): FilmStore {
 
     async show(name) {
       const file = fileIn(folder, name);
-      return file.exists ? { uri: file.uri, release() {} } : null;
+      return file.exists ? file.uri : null;
     },
 
     async remove(name) {

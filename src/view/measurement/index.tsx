@@ -56,7 +56,7 @@ export const MeasurementScreen: FC<CaseScreenProps<"Measurement">> = ({ traced, 
       film={<FilmCanvas film={traced.film} {...picture} />}
       panelStyle={styles.panel}
     >
-      <ReadingSummary reading={reading} onPrevious={previous} onNext={next} />
+      <ReadingSummary traced={traced} reading={reading} onPrevious={previous} onNext={next} />
       <ScrollView key={measurement.id} tabIndex={0} contentContainerStyle={styles.notes}>
         <Note title="What it describes" text={measurement.note + (usesParallel ? PARALLEL : "")} />
         {slip && <Note title="1 mm sensitivity" text={sensitivityText(slip)} />}

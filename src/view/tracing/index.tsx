@@ -64,9 +64,7 @@ export const TracingScreen: FC<CaseScreenProps<"Tracing">> = ({ traced, navigati
     onSelect: tracer.select,
     onIdle: tracer.release,
   };
-  const checklist = (
-    <Checklist points={landmarks} current={current} grid={beside} onChoose={tracer.choose} />
-  );
+  const checklist = <Checklist traced={traced} grid={beside} onChoose={tracer.choose} />;
 
   return (
     <FilmScreen

@@ -2,26 +2,32 @@ import type { FC } from "react";
 import { StyleSheet, View } from "react-native";
 import { palette } from "../../../assets/colors";
 import { metrics } from "../../../assets/metrics";
+import type { Case } from "../../../ceph/case";
 import type { Reading } from "../../../ceph/measure/reading";
 import { deviationTexts, normTexts, OUTSIDE_RANGE, valueText } from "../../../ceph/measure/wording";
 import { AppText } from "../../../components/appText";
 import { IconButton } from "../../../components/iconButton";
 import { Link } from "../../../components/link";
 import { FlagMark } from "../../../components/readingRow/normBar";
-import { useAppSelector } from "../../../hook";
 import { useCaseLinks } from "../../../hook/useCaseLinks";
-import { selectLandmarksToCheck } from "../../../redux/selectors";
+import { useLandmarksToCheck } from "../../../hook/useLandmarksToCheck";
 
 interface ReadingSummaryProps {
+  traced: Case;
   reading: Reading;
   onPrevious(): void;
   onNext(): void;
 }
 
-export const ReadingSummary: FC<ReadingSummaryProps> = ({ reading, onPrevious, onNext }) => {
+export const ReadingSummary: FC<ReadingSummaryProps> = ({
+  traced,
+  reading,
+  onPrevious,
+  onNext,
+}) => {
   const { name, requires } = reading.measurement;
   const links = useCaseLinks();
-  const toCheck = useAppSelector(selectLandmarksToCheck).find((code) => requires.includes(code));
+  const toCheck = useLandmarksToCheck(traced).find((code) => requires.includes(code));
   const measured = reading.status === "measured";
   const deviations = deviationTexts(reading);
   return (

@@ -2,13 +2,13 @@ import { memo, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { palette } from "../../../assets/colors";
 import { metrics } from "../../../assets/metrics";
+import type { Case } from "../../../ceph/case";
 import { GLOSSARY } from "../../../ceph/glossary";
-import { LANDMARK_CODES, type LandmarkCode, type Points } from "../../../ceph/landmarks";
+import { LANDMARK_CODES, type LandmarkCode } from "../../../ceph/landmarks";
 import { AppText } from "../../../components/appText";
-import { Icon, type IconName } from "../../../components/icon";
+import { Icon } from "../../../components/icon";
 import { Tappable } from "../../../components/tappable";
-import { useAppSelector } from "../../../hook";
-import { selectLandmarksToCheck } from "../../../redux/selectors";
+import { useLandmarksToCheck } from "../../../hook/useLandmarksToCheck";
 
 const CHIP = 46;
 const GAP = 4;
@@ -16,10 +16,10 @@ const MARGIN = 8;
 
 type Status = "not placed" | "placed" | "check its place";
 
-const MARKS: Record<Status, { icon: IconName; color: string }> = {
-  "not placed": { icon: "ellipse-outline", color: palette.textMuted },
-  placed: { icon: "ellipse", color: palette.green },
-  "check its place": { icon: "help-circle", color: palette.orange },
+const MARK_COLORS: Record<Status, string> = {
+  "not placed": palette.textMuted,
+  placed: palette.green,
+  "check its place": palette.orange,
 };
 
 interface ChipProps {
@@ -31,7 +31,7 @@ interface ChipProps {
 }
 
 const Chip = memo<ChipProps>(function Chip({ code, status, current, grid, onChoose }) {
-  const { icon, color } = MARKS[status];
+  const color = current ? palette.bar : MARK_COLORS[status];
   return (
     <Tappable
       role="radio"
@@ -47,30 +47,29 @@ const Chip = memo<ChipProps>(function Chip({ code, status, current, grid, onChoo
       >
         {code}
       </AppText>
-      <View style={styles.mark}>
-        <Icon
-          name={icon}
-          size={status === "check its place" ? 15 : 9}
-          color={current ? palette.bar : color}
+      {status === "check its place" ? (
+        <Icon name="help-circle" size={15} color={color} />
+      ) : (
+        <View
+          style={[
+            styles.mark,
+            { borderColor: color },
+            status === "placed" && { backgroundColor: color },
+          ]}
         />
-      </View>
+      )}
     </Tappable>
   );
 });
 
 interface ChecklistProps extends Pick<ChipProps, "grid" | "onChoose"> {
-  points: Points;
-  current: LandmarkCode;
+  traced: Case;
 }
 
 /** All 24 landmarks: a strip that follows the current one, or a grid beside the film. */
-export const Checklist = memo<ChecklistProps>(function Checklist({
-  points,
-  current,
-  grid,
-  onChoose,
-}) {
-  const toCheck = useAppSelector(selectLandmarksToCheck);
+export const Checklist = memo<ChecklistProps>(function Checklist({ traced, grid, onChoose }) {
+  const { landmarks: points, currentLandmark: current } = traced;
+  const toCheck = useLandmarksToCheck(traced);
   const { width } = useWindowDimensions();
   const strip = useRef<ScrollView>(null);
   useEffect(() => {
@@ -116,5 +115,5 @@ const styles = StyleSheet.create({
   },
   cell: { width: "15%", flexGrow: 1 },
   current: { backgroundColor: palette.orange },
-  mark: { height: 15, justifyContent: "center" },
+  mark: { width: 8, height: 8, margin: 4, borderRadius: 4, borderWidth: 1 },
 });

@@ -4,9 +4,9 @@ import { scaleWarning } from "../../../ceph/calibration";
 import type { Case } from "../../../ceph/case";
 import { LANDMARK_CODES, type LandmarkCode, placedCodes } from "../../../ceph/landmarks";
 import { Notice } from "../../../components/notice";
-import { useAppDispatch, useAppSelector } from "../../../hook";
+import { useAppDispatch } from "../../../hook";
 import { dismissCheck } from "../../../redux/editing";
-import { selectLandmarksToCheck } from "../../../redux/selectors";
+import { useLandmarksToCheck } from "../../../hook/useLandmarksToCheck";
 
 interface FilmNoticesProps {
   traced: Case;
@@ -18,7 +18,7 @@ interface FilmNoticesProps {
 export const FilmNotices: FC<FilmNoticesProps> = ({ traced, subject, quickTrace }) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const doubted = useAppSelector(selectLandmarksToCheck).includes(subject);
+  const doubted = useLandmarksToCheck(traced).includes(subject);
   const placed = placedCodes(traced.landmarks).length;
   const complete = placed === LANDMARK_CODES.length;
   const [openedComplete] = useState(complete);

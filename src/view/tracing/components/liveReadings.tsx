@@ -57,7 +57,7 @@ export const LiveReadings: FC<{ traced: Case }> = ({ traced }) =>
       <AppText variant="label" color={palette.textSoft} style={styles.name}>
         {name}
       </AppText>
-      <ReadingList readings={readAll(measurements, traced)} />
+      <ReadingList traced={traced} readings={readAll(measurements, traced)} />
     </View>
   ));
 
