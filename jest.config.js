@@ -28,11 +28,7 @@ const screens = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/screens/**/*.test.js"],
   resolver: "react-native-worklets/jest/resolver.js",
-  // As in Metro: only its source is turned into worklets.
-  moduleNameMapper: {
-    "^react-native-gesture-handler/(ReanimatedSwipeable)$":
-      "react-native-gesture-handler/src/components/$1",
-  },
+
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   transform: transform(platform),
   transformIgnorePatterns,

@@ -5,6 +5,9 @@ import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import sirv from "sirv";
 
+/** A file whose name holds its hash never changes. */
+const HASHED = /[0-9a-f]{32}/;
+
 export interface Served {
   url: string;
   stop(): void;
@@ -14,7 +17,16 @@ export interface Served {
 export async function serve(folder = "dist", port = 0): Promise<Served> {
   if (!existsSync(join(folder, "index.html")))
     throw new Error("There is no build. Run `npm run build` first.");
-  const server = createServer(sirv(folder, { dev: true, etag: true })).listen(port, "127.0.0.1");
+  const files = sirv(folder, {
+    dev: true,
+    etag: true,
+    setHeaders: (response, path) =>
+      response.setHeader(
+        "Cache-Control",
+        HASHED.test(path) ? "max-age=31536000, immutable" : "no-cache",
+      ),
+  });
+  const server = createServer(files).listen(port, "127.0.0.1");
   await once(server, "listening");
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
