@@ -31,4 +31,8 @@ const read = <T>(folder: string, name: string): T[] =>
   );
 
 export const readTracings = (folder: string): ReferenceTracing[] => read(folder, "tracings.json");
-export const readFilms = (folder: string): ReferenceFilm[] => read(folder, "films.json");
+export const readFilms = (folder: string): ReferenceFilm[] =>
+  read<ReferenceFilm>(folder, "films.json").map((film) => ({
+    ...film,
+    file: join(folder, "cephalograms", film.file),
+  }));

@@ -1,10 +1,9 @@
-// Seeded, so that drawing again gives the same film.
-let state = 1931;
+import { seededRandom } from "../statistics";
 
-export function between(low: number, high: number): number {
-  state = (state * 48271) % 2147483647;
-  return low + (state / 2147483647) * (high - low);
-}
+// Seeded, so that drawing again gives the same film.
+const random = seededRandom(1931);
+
+export const between = (low: number, high: number): number => low + random() * (high - low);
 
 /** A smooth, irregular function of distance that stays between −1 and 1. */
 export function waver(wavelengthMm: number): (mm: number) => number {

@@ -6,6 +6,9 @@ import { type Disk, readDisk } from "./disk";
 import { Hand } from "./hand";
 import { PRACTICE, type Sample, sampleCase, sampleFile, type Upload } from "./samples";
 
+/** The number in a row that `readings` gives. */
+export const valueIn = (row: string): number => parseFloat(row.split(": ")[1]!.replace("−", "-"));
+
 /** Works the browser version as a person would. Tests, the benchmark and the fault run share it. */
 export class Driver {
   readonly hand: Hand;

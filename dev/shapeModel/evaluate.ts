@@ -1,9 +1,9 @@
 import type { ReferenceTracing } from "../dataSet";
 import { measureFalseMarks, measureMixUps, measureSlips } from "./measureChecks";
 import { measureFraming } from "./measureFraming";
-import { printFindings } from "./report";
+import { printFindings } from "../findings";
 import { heldOutPart, withAppPm } from "./sample";
-import { seededRandom } from "./statistics";
+import { seededRandom } from "../statistics";
 
 const SEED = 20250731;
 

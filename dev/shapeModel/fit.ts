@@ -11,7 +11,7 @@ import {
 import { centroid, fitPose, type Pose, tiltOf, toHead } from "../../src/ceph/shape/pose";
 import type { AllPoints } from "../dataSet";
 import { mapLandmarks } from "./scenarios";
-import { quantile } from "./statistics";
+import { quantile } from "../statistics";
 
 const TYPICAL_SN_MM = 65;
 /** Scatter added to each point, since a finger on a phone is less exact than the data's labels. */

@@ -2,10 +2,10 @@ import { add } from "../../src/ceph/geometry";
 import { LANDMARK_CODES, type LandmarkCode, type Points } from "../../src/ceph/landmarks";
 import { doubtfulLandmarks } from "../../src/ceph/shape/checks";
 import type { ReferenceTracing } from "../dataSet";
-import { type Finding, rate } from "./report";
+import { type Finding, rate } from "../findings";
 import { molarsOf, occlusalStep, withAppPm } from "./sample";
 import { pick, slipped, strayMm } from "./scenarios";
-import { type Random, shuffled } from "./statistics";
+import { type Random, shuffled } from "../statistics";
 
 const SLIP_MM = 10;
 const SLIPS_PER_POINT = 2;

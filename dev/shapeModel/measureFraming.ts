@@ -3,9 +3,9 @@ import { LANDMARK_CODES, type LandmarkCode } from "../../src/ceph/landmarks";
 import { viewOfLandmark } from "../../src/ceph/shape/framing";
 import { middleOf, toScreen } from "../../src/ceph/viewport";
 import type { AllPoints, ReferenceTracing } from "../dataSet";
-import { type Finding, rate } from "./report";
+import { type Finding, rate } from "../findings";
 import { mirrored, onFilm, pick, randomOrder, slipped, strayMm, turned } from "./scenarios";
-import { quantile, type Random } from "./statistics";
+import { quantile, type Random } from "../statistics";
 
 const VIEWPORT = { width: 390, height: 520 };
 const CLEARANCE = 24;

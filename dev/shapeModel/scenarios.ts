@@ -1,7 +1,9 @@
-import { add, boundingBox, type Point, type Size } from "../../src/ceph/geometry";
+import { polar } from "../../src/ceph/figure";
+import { boundingBox, type Point, type Size } from "../../src/ceph/geometry";
 import { LANDMARK_CODES, type LandmarkCode, type Points } from "../../src/ceph/landmarks";
 import type { AllPoints, ReferenceTracing } from "../dataSet";
-import { type Random, shuffled } from "./statistics";
+import { posed } from "../poses";
+import { type Random, shuffled } from "../statistics";
 
 export const pick = (points: Points, codes: readonly LandmarkCode[]): Points =>
   Object.fromEntries(codes.map((code) => [code, points[code]]));
@@ -20,21 +22,13 @@ export function onFilm(points: AllPoints): { points: AllPoints; film: Size } {
   const { x, y, width, height } = boundingBox(Object.values(points));
   const shift = { x: width / 2 - x, y: height / 2 - y };
   return {
-    points: mapLandmarks((code) => add(points[code], shift)),
+    points: posed(points, { shift }),
     film: { width: 2 * width, height: 2 * height },
   };
 }
 
-export const mirrored = (points: AllPoints): AllPoints =>
-  mapLandmarks((code) => ({ x: -points[code].x, y: points[code].y }));
-
-const turn = ({ x, y }: Point, angle: number): Point => ({
-  x: x * Math.cos(angle) - y * Math.sin(angle),
-  y: x * Math.sin(angle) + y * Math.cos(angle),
-});
-
-export const turned = (points: AllPoints, angle: number): AllPoints =>
-  mapLandmarks((code) => turn(points[code], angle));
+export const mirrored = (points: AllPoints): AllPoints => posed(points, { mirrored: true });
+export const turned = (points: AllPoints, radians: number): AllPoints => posed(points, { radians });
 
 /** The tracing with one point moved by `mm` in a random direction. */
 export function slipped(
@@ -43,8 +37,7 @@ export function slipped(
   mm: number,
   random: Random,
 ): AllPoints {
-  const slip = turn({ x: mm / mmPerPx, y: 0 }, 2 * Math.PI * random());
-  return { ...points, [code]: add(points[code], slip) };
+  return { ...points, [code]: polar(points[code], 2 * Math.PI * random(), mm / mmPerPx) };
 }
 
 export const strayMm = (random: Random): number => 20 + 80 * random();

@@ -1,9 +1,9 @@
-import { Driver } from "../../dev/driver";
+import { Driver, valueIn } from "../../dev/driver";
 import { Installation } from "../../dev/driver/installation";
 import { TABLET } from "../../dev/driver/profiles";
 import { PRACTICE, upload } from "../../dev/driver/samples";
 import { firstOf, HEAD } from "../support/heads";
-import { expect, expectStored, test, valueIn } from "./fixtures";
+import { expect, expectStored, test } from "./fixtures";
 
 const span = (px, knownMm) => ({ p1: { x: 600, y: 400 }, p2: { x: 600 + px, y: 400 }, knownMm });
 

@@ -1,9 +1,11 @@
+import { valueIn } from "../../dev/driver";
+import { greysAt } from "../../dev/driver/pixels";
 import { DESKTOP } from "../../dev/driver/profiles";
 import { upload } from "../../dev/driver/samples";
 import { add, centreOf, distance } from "../../src/ceph/geometry";
 import { HEAD, without } from "../support/heads";
 import { png } from "../support/images";
-import { expect, expectStored, greysAt, test, valueIn } from "./fixtures";
+import { expect, expectStored, test } from "./fixtures";
 
 const centre = async (app, testId) => centreOf(await app.part(testId).boundingBox());
 

@@ -1,8 +1,9 @@
+import { greysAt } from "../../dev/driver/pixels";
 import { anotherFilm, PRACTICE, sampleFile, upload } from "../../dev/driver/samples";
 import { add, centreOf } from "../../src/ceph/geometry";
 import { firstOf, HEAD, moved } from "../support/heads";
 import { png, withOrientation } from "../support/images";
-import { expect, expectStored, greysAt, test } from "./fixtures";
+import { expect, expectStored, test } from "./fixtures";
 
 const labels = async (app) => (await app.disk()).cases.map(({ label }) => label).sort();
 
@@ -40,6 +41,7 @@ test("a case opens after a swipe that was cancelled", async ({ app }) => {
   const from = centreOf(await app.card("Sample").boundingBox());
   await app.hand.drag([[from, add(from, { x: -140, y: 0 })]]);
   await app.press("Cancel");
+  await expect.poll(async () => centreOf(await app.card("Sample").boundingBox())).toEqual(from);
   await app.openCase("Sample");
   await expect(app.button("Results")).toBeVisible();
 });

@@ -33,20 +33,3 @@ export const expectStored = (app, points) =>
       ),
     )
     .toEqual(points);
-
-export const valueIn = (row) => parseFloat(row.split(": ")[1].replace("−", "-"));
-
-/** The grey that the screen really shows at each point of the page. */
-export async function greysAt({ page }, points) {
-  const shot = await page.screenshot({ scale: "css" });
-  return page.evaluate(
-    async ([base64, spots]) => {
-      const image = Object.assign(new Image(), { src: `data:image/png;base64,${base64}` });
-      await image.decode();
-      const canvas = new OffscreenCanvas(image.width, image.height).getContext("2d");
-      canvas.drawImage(image, 0, 0);
-      return spots.map(({ x, y }) => canvas.getImageData(x, y, 1, 1).data[0]);
-    },
-    [shot.toString("base64"), points],
-  );
-}

@@ -1,6 +1,6 @@
 import { fitShapeModel } from "../../dev/shapeModel/fit";
 import { mapLandmarks, turned } from "../../dev/shapeModel/scenarios";
-import { seededRandom } from "../../dev/shapeModel/statistics";
+import { seededRandom } from "../../dev/statistics";
 import { mean } from "../../src/assets/shapeModel.json";
 import { add, distance, times } from "../../src/ceph/geometry";
 import { bundledModel } from "../../src/ceph/shape/bundledModel";
