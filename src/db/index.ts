@@ -8,7 +8,7 @@ import {
   DEFAULT_PREFERENCES,
   type Preferences,
 } from "./caseRepository";
-import { keepFilm, shownName, sweepFilms } from "./filmFiles";
+import { keepFilm, shownName, sweepFilms, withoutFilm } from "./filmFiles";
 import { migrations } from "./migrations";
 import { summaryFromRow } from "./model/case";
 import { filmFromRow, filmToRow } from "./model/film";
@@ -60,6 +60,18 @@ export async function openRepository(
     await tables.write(changes);
   }
 
+  async function remove(id: string): Promise<void> {
+    const changes = await removal(id);
+    const [traced] = await readCases(tables, [id]);
+    const takesFilm = traced && changes.some(({ table }) => table === "films");
+    await tables.write(changes).catch((error: unknown) => {
+      if (!takesFilm) throw error;
+      // Even deleting takes room, so in full storage the film must give up its own first.
+      return withoutFilm(device.films, traced.film, () => tables.write(changes));
+    });
+    await sweep();
+  }
+
   await sweep();
 
   return {
@@ -67,7 +79,7 @@ export async function openRepository(
     readCases: (ids) => inTurn(() => readCases(tables, ids)),
     openCase: (id) => inTurn(() => readOpenCase(tables, id)),
     addCases: (addition) => inTurn(() => add(addition).finally(sweep)),
-    deleteCase: (id) => inTurn(() => removal(id).then(tables.write).then(sweep)),
+    deleteCase: (id) => inTurn(() => remove(id)),
     saveCase: (edited, stored) =>
       inTurn(async () => {
         const [row] = await tables.select("cases", Q.where("id", edited.id));

@@ -50,6 +50,23 @@ test.describe("with storage really full", () => {
       opening.result.close();
     });
 
+  test("a case can still be deleted, which makes room", async ({ page, url }) => {
+    const app = await Driver.attach(page);
+    await app.cdp.send("Storage.overrideQuotaForOrigin", {
+      origin: new URL(url).origin,
+      quotaSize: 3_000_000,
+    });
+    await app.visit(url);
+    await app.openSample({ bytes: anotherFilm(1) });
+    await app.visit();
+    await app.newCase("Crowded");
+    await fill(page);
+    await app.trace(firstOf(1));
+    await expect(app.text(/Not saved yet/)).toBeVisible();
+    await app.press("Back", "Actions for Sample", "Delete", "Delete");
+    await expectStored(app, firstOf(1));
+  });
+
   test("the error shows, the work stays and can be saved as a file, and is stored once there is room", async ({
     page,
     url,
