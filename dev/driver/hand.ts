@@ -1,9 +1,6 @@
 import type { CDPSession } from "@playwright/test";
-import { add, type Point, times, vector } from "../../src/ceph/geometry";
+import { add, between, type Point } from "../../src/ceph/geometry";
 import type { Finger } from "../../src/ceph/touches";
-
-const between = (from: Point, to: Point, part: number): Point =>
-  add(from, times(vector(from, to), part));
 
 /** Real multi-touch, through Chromium's own input pipeline. Positions are in the page. */
 export class Hand {

@@ -82,11 +82,11 @@ export const summarise = (traced: Case): CaseSummary => ({
   calibrated: traced.calibration !== null,
 });
 
-/** A label as it is stored: on one line, with no space at either end. */
+/** A label as it is stored: whole characters on one line, with no space at either end. */
 export const tidyLabel = (typed: string): string =>
   typed
     .normalize()
-    .replace(/[\u0000-\u001f\u007f\u2028\u2029]+/g, " ")
+    .replace(/[\u0000-\u001f\u007f\u2028\u2029\ud800-\udfff]+/gu, " ")
     .trim();
 
 /** Why a tidied label can't be used, or null if it can. */

@@ -1,4 +1,4 @@
-import type { Point } from "./geometry";
+import { between, type Point } from "./geometry";
 import { toScreen, type ViewTransform } from "./viewport";
 
 /**
@@ -78,12 +78,24 @@ export const markerShapes = (
   radius: number,
 ): Shape[] => Object.values(points).flatMap((at) => (at ? { kind, at, radius } : []));
 
-/** Screen points along each arrow, for labels to keep clear of. */
-export const arrowPoints = (shapes: readonly Shape[], view: ViewTransform): Point[] =>
-  shapes.flatMap((shape) =>
-    shape.kind === "arrow"
-      ? [0.3, 0.65, 1].map((part) =>
+const partsOf = (count: number): number[] =>
+  Array.from({ length: count + 1 }, (_, index) => index / count);
+
+/** Screen points along each line, arc and arrow, for labels to keep off. */
+export const pointsAlong = (shapes: readonly Shape[], view: ViewTransform): Point[] =>
+  shapes.flatMap((shape) => {
+    switch (shape.kind) {
+      case "line":
+        return partsOf(24).map((part) => toScreen(between(shape.from, shape.to, part), view));
+      case "arc":
+        return partsOf(16).map((part) =>
+          toScreen(polar(shape.at, shape.start + shape.sweep * part, shape.radius), view),
+        );
+      case "arrow":
+        return partsOf(16).map((part) =>
           polar(toScreen(shape.at, view), shape.angle, shape.length * part),
-        )
-      : [],
-  );
+        );
+      default:
+        return [];
+    }
+  });

@@ -21,6 +21,9 @@ export const magnitude = (a: Point): number => Math.sqrt(dot(a, a));
 export const unit = (a: Point): Point => times(a, 1 / magnitude(a));
 export const distance = (a: Point, b: Point): number => magnitude(vector(a, b));
 export const midpoint = (a: Point, b: Point): Point => times(add(a, b), 0.5);
+/** The point so far along the way from one to another: 0 at the first and 1 at the second. */
+export const between = (from: Point, to: Point, part: number): Point =>
+  add(from, times(vector(from, to), part));
 export const heading = (a: Point): number => Math.atan2(a.y, a.x);
 /** A quarter turn, clockwise on a film. */
 export const perpendicular = (a: Point): Point => ({ x: -a.y, y: a.x });

@@ -35,16 +35,16 @@ function beside({ at, width, height }: LabelRequest, angle: number): Box {
 }
 
 /**
- * A box for each label that covers no marker, other label or `keepClear` point, or null where
- * there is no room. Earlier labels choose first, and each prefers the side away from its nearest
- * neighbour.
+ * A box for each label that covers no marker or other label, and as few `keepClear` points as it
+ * can, or null where there is no room. Earlier labels choose first, and each prefers the side away
+ * from its nearest neighbour.
  */
 export function layOutLabels(
   requests: readonly LabelRequest[],
   keepClear: readonly Point[],
   viewport: Size,
 ): (Box | null)[] {
-  const markers = [...requests.map(({ at }) => at), ...keepClear];
+  const markers = requests.map(({ at }) => at);
   const taken: Box[] = [];
   return requests.map((request) => {
     const { at } = request;
@@ -55,14 +55,18 @@ export function layOutLabels(
     if (least < request.elbowRoom) return null;
     const nearest = others[gaps.indexOf(least)];
     const away = nearest ? heading(vector(nearest, at)) : -Math.PI / 4;
+    let best: Box | null = null;
+    let fewest = Infinity;
     for (const turn of TURNS) {
       const box = beside(request, away + (turn * Math.PI) / 4);
       const reach = grown(box, MARKER);
       if (!within(box, viewport) || taken.some((other) => overlap(box, other))) continue;
       if (others.some((marker) => contains(reach, marker))) continue;
-      taken.push(box);
-      return box;
+      const covered = keepClear.filter((point) => contains(reach, point)).length;
+      if (covered < fewest) [best, fewest] = [box, covered];
+      if (covered === 0) break;
     }
-    return null;
+    if (best) taken.push(best);
+    return best;
   });
 }

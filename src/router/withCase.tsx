@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type FC, memo } from "react";
+import { type FC, memo, useEffect } from "react";
 import { useAppSelector } from "../hook";
 import { selectActiveCase } from "../redux/selectors";
 import type { CaseScreenProps, Routes, ScreenProps } from "./routes";
@@ -15,6 +15,12 @@ export function withCase<Name extends keyof Routes>(
       selectActiveCase,
       (a, b) => a === b || (!focused && a?.id === b?.id),
     );
+    // A browser's Forward button can lead to a case that has since been deleted.
+    const stranded = focused && !traced;
+    const { navigation } = props;
+    useEffect(() => {
+      if (stranded) navigation.popToTop();
+    }, [navigation, stranded]);
     return traced ? <Shown key={traced.id} {...props} traced={traced} /> : null;
   };
 }

@@ -34,6 +34,25 @@ test("a pinch with a late second finger, lifted one by one, and a cancelled touc
   await expect(app.button("Undo")).toBeDisabled();
 });
 
+test("a pinch with one finger beside the film places nothing, whichever lands first", async ({
+  app,
+}) => {
+  await app.openSample();
+  const onFilm = [
+    { x: 200, y: 200 },
+    { x: 200, y: 260 },
+  ];
+  const onHeader = [
+    { x: 200, y: 40 },
+    { x: 200, y: 10 },
+  ];
+  await app.hand.drag([onFilm, onHeader]);
+  await app.hand.drag([onHeader, onFilm]);
+  await expect(app.button("Undo")).toBeDisabled();
+  await app.hand.drag([onFilm]);
+  await expect(app.button("Undo")).toBeEnabled();
+});
+
 test("the chin stays under a pinch to 16×, and a point placed there survives turning the phone", async ({
   app,
 }) => {

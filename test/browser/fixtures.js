@@ -6,6 +6,7 @@ export { expect };
 
 export const test = base.extend({
   url: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
     async ({}, provide) => {
       const server = await serve();
       await provide(server.url);

@@ -1,6 +1,7 @@
 import { quickTrace } from "../../dev/driver/quickTrace";
 import { PRACTICE, upload } from "../../dev/driver/samples";
 import { add, centreOf, distance } from "../../src/ceph/geometry";
+import { MAIN_MEASUREMENTS } from "../../src/ceph/measure/catalogue";
 import { toImage } from "../../src/ceph/viewport";
 import { firstOf, HEAD, moved, without } from "../support/heads";
 import { expect, expectStored, test } from "./fixtures";
@@ -125,11 +126,14 @@ test("the glossary opens at the current landmark and is searchable", async ({ ap
   await expect(app.part(/^glossary-/)).toHaveText([/^U6/, /^L6/, /^PM/]);
 });
 
-test("the detail steps through all 28 readings", async ({ app }) => {
+test("the detail steps through all 28 readings, each with its own points and value on the film", async ({
+  app,
+}) => {
   await app.openSample();
   await app.press("Results", /^SNA/);
-  for (let place = 1; place <= 28; place++) {
-    await expect(app.text(`Reading ${place} of 28`)).toBeVisible();
+  for (const [index, { uses }] of MAIN_MEASUREMENTS.entries()) {
+    await expect(app.text(`Reading ${index + 1} of 28`)).toBeVisible();
+    await expect(app.part("canvas")).toContainText(new RegExp(`^${uses.join("")}−?\\d+\\.\\d`));
     await expect(app.text(/^Moving \w+ by 1 mm along the arrow/)).toHaveCount(1);
     await app.press("Next reading");
   }

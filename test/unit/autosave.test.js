@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { anotherFilm } from "../../dev/driver/samples";
 import { deleteCase, openCase } from "../../src/redux/cases";
 import { nudge, place, redoEdit, remove, saveCalibration, undoEdit } from "../../src/redux/editing";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { sampleCase } from "../../dev/driver/samples";
 import { freeLabel, labelProblem, searchCases, SEXES, tidyLabel } from "../../src/ceph/case";
 import { readCaseFile } from "../../src/ceph/caseFile/read";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { posed } from "../../dev/poses";
 import { compare, comparisonText } from "../../src/ceph/compare/comparison";
 import { REGISTRATIONS } from "../../src/ceph/compare/superimpose";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PRACTICE } from "../../dev/driver/samples";
 import { inspectFilm } from "../../src/ceph/film/inspect";
 import { Refusal } from "../../src/ceph/refusal";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PRACTICE } from "../../dev/driver/samples";
 import { mapPoints, posed } from "../../dev/poses";
 import { polar } from "../../src/ceph/figure";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { distance, nudged } from "../../src/ceph/geometry";
 import { layOutLabels } from "../../src/ceph/labelLayout";
 import { LOUPE, loupeCentre } from "../../src/ceph/loupe";

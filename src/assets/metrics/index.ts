@@ -9,5 +9,5 @@ export const metrics = {
   /** The width of a column of content in a wide window. */
   column: 680,
   /** The width of the panel beside a film. */
-  panel: 372,
+  panel: { width: 372, minWidth: 320, maxWidth: "52%" },
 } as const;

@@ -1,6 +1,7 @@
 import { polar, type Shape } from "../figure";
 import {
   add,
+  between,
   boundingBox,
   type Box,
   centreOf,
@@ -57,7 +58,7 @@ function share(point: Point, segment: Segment): number {
 }
 
 const pointAlong = (segment: Segment, part: number): Point =>
-  add(segment.from, times(directionOf(segment), part));
+  between(segment.from, segment.to, part);
 
 function extendTo(sheet: Sheet, segment: Segment, targets: Point[]): void {
   const shares = targets.map((target) => share(target, segment));

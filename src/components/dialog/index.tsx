@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
+import { useIsShort } from "../../hook/useIsShort";
 import { AppText } from "../appText";
 import { Button, type ButtonProps } from "../button";
 import { Icon, type IconName } from "../icon";
@@ -16,6 +17,9 @@ interface DialogCardProps {
   children?: ReactNode;
 }
 
+const Emblem: FC<{ icon: IconName }> = ({ icon }) =>
+  !useIsShort() && <Icon name={icon} size={36} color={palette.textSoft} />;
+
 export const DialogCard: FC<DialogCardProps> = ({ icon, title, message, actions, children }) => (
   <SafeAreaView style={styles.centre}>
     <View style={styles.card}>
@@ -25,7 +29,7 @@ export const DialogCard: FC<DialogCardProps> = ({ icon, title, message, actions,
         tabIndex={0}
       >
         <View style={styles.heading}>
-          <Icon name={icon} size={36} color={palette.textSoft} />
+          <Emblem icon={icon} />
           <AppText variant="heading" role="heading" centred>
             {title}
           </AppText>

@@ -1,18 +1,23 @@
 import { Easing, type SharedValue, withTiming } from "react-native-reanimated";
 import { add, type Point } from "../../ceph/geometry";
 import { LOUPE, loupeCentre, PARKED_LOUPE } from "../../ceph/loupe";
-import { IDLE, stepTouch, type Targets, type TouchEvent } from "../../ceph/touches";
+import { type Aim, IDLE, stepTouch, type Targets, type TouchEvent } from "../../ceph/touches";
 import { anchorView, middleOf, type Stage, toImage, type ViewTransform } from "../../ceph/viewport";
 import type { MouseHandlers } from "../../device";
 
 const GLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
 const WHEEL_REST_MS = 120;
 
+export type Marked = Partial<Record<string, Point>>;
+
 /** All that changes while a finger moves. It is drawn without React. */
 export interface Motion {
   view: SharedValue<ViewTransform>;
-  aim: SharedValue<Point | null>;
-  aimedKey: SharedValue<string | null>;
+  points: SharedValue<Marked>;
+  /** The current point or the one that a finger is moving, and where it is. */
+  ringedKey: SharedValue<string | null>;
+  ring: SharedValue<Point | null>;
+  aiming: SharedValue<boolean>;
   loupeAt: SharedValue<Point | null>;
   loupeView: SharedValue<ViewTransform>;
 }
@@ -38,6 +43,8 @@ export interface Controller<Key extends string> {
   jumpTo(view: ViewTransform): void;
   glideTo(view: ViewTransform): void;
   touch(event: TouchEvent): void;
+  /** Is told how many fingers are on the whole screen, each time that one lands. */
+  crowd(touching: number): void;
   mouse: MouseHandlers;
 }
 
@@ -78,6 +85,12 @@ export function createController<Key extends string>(
     if (gliding) show({ ...motion.view.get() });
   }
 
+  function showRing(aim?: Aim<Key>): void {
+    if (!editing) return;
+    motion.ringedKey.set(aim?.key ?? editing.current);
+    motion.ring.set(aim?.at ?? editing.points[editing.current] ?? null);
+  }
+
   function showLoupe(spot: Point | undefined, centre: Point): void {
     motion.loupeAt.set(spot ? centre : null);
     if (!spot) return;
@@ -106,8 +119,9 @@ export function createController<Key extends string>(
     touches = step.state;
     if (step.view && event.fingers.length < event.touching) showThisFrame(step.view);
     else if (step.view) show(step.view);
-    motion.aim.set(step.aim?.at ?? null);
-    motion.aimedKey.set(step.aim?.key ?? null);
+    // After a lift the ring stays where it is, while the store catches up.
+    showRing(step.aim ?? step.place);
+    motion.aiming.set(touches.mode === "aiming");
     showLoupe(
       step.aim?.at,
       touches.mode === "aiming" ? loupeCentre(touches.finger, stage.viewport) : PARKED_LOUPE,
@@ -122,6 +136,8 @@ export function createController<Key extends string>(
   return {
     update(setting) {
       ({ stage, editing } = setting);
+      if (editing) motion.points.set(editing.points);
+      if (touches.mode !== "aiming") showRing();
       park();
     },
     target: () => view,
@@ -139,6 +155,10 @@ export function createController<Key extends string>(
       rest();
     },
     touch,
+    crowd(touching) {
+      if (touching > 1 && touches.mode === "aiming")
+        touch({ phase: "down", fingers: [], touching, time: 0 });
+    },
     mouse: {
       onZoom(factor, about) {
         stopGlide();

@@ -26,7 +26,7 @@ export const FigureLayer = memo<Layer & { view: SharedValue<ViewTransform> }>(fu
   const path = useAnimatedProps(() => ({ d: figurePath(shapes, view.get()) }));
   if (look === "dots") return <AnimatedPath animatedProps={path} fill={color} {...DOT} />;
   if (look === "wash") return <AnimatedPath animatedProps={path} fill={color} fillOpacity={0.22} />;
-  const width = { line: 1.5, bold: 2.5, dashed: 1.25 }[look];
+  const width = { line: 1.75, bold: 3, dashed: 1.5 }[look];
   const line = {
     animatedProps: path,
     fill: "none",

@@ -47,9 +47,9 @@ export const Loupe = memo<LoupeProps>(function Loupe({
   film,
   uri,
   caption,
-  motion: { loupeAt, loupeView, aimedKey },
+  motion: { loupeAt, loupeView, aiming },
 }) {
-  const atRest = useAnimatedStyle(() => ({ opacity: aimedKey.get() === null ? 1 : 0 }));
+  const atRest = useAnimatedStyle(() => ({ opacity: aiming.get() ? 0 : 1 }));
   const placed = useAnimatedStyle(() => {
     const centre = loupeAt.get();
     return {

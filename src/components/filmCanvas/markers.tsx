@@ -4,29 +4,21 @@ import Animated, { useAnimatedProps, useAnimatedStyle } from "react-native-reani
 import Svg, { Circle } from "react-native-svg";
 import { palette } from "../../assets/colors";
 import { figurePath, type Shape } from "../../ceph/figure";
-import type { Point } from "../../ceph/geometry";
+
 import { toScreen } from "../../ceph/viewport";
 import type { Motion } from "./controller";
 import { AnimatedPath, DOT } from "./figureLayer";
 
 const RING = 9;
 
-interface PlacedMarkersProps {
-  points: Partial<Record<string, Point>>;
-  current: string;
-  motion: Motion;
-}
-
 /** Every placed point but the one that wears the ring. */
-export const PlacedMarkers = memo<PlacedMarkersProps>(function PlacedMarkers({
-  points,
-  current,
-  motion: { view, aimedKey },
+export const PlacedMarkers = memo<{ motion: Motion }>(function PlacedMarkers({
+  motion: { view, points, ringedKey },
 }) {
   const path = useAnimatedProps(() => {
-    const ringed = aimedKey.get() ?? current;
+    const ringed = ringedKey.get();
     const shapes: Shape[] = [];
-    for (const [key, at] of Object.entries(points)) {
+    for (const [key, at] of Object.entries(points.get())) {
       if (at && key !== ringed) shapes.push({ kind: "circle", at, radius: 3 });
     }
     return { d: figurePath(shapes, view.get()) };
@@ -53,23 +45,23 @@ const Ring = memo(function Ring() {
 });
 
 /** The ring on the current point, or on the one that a finger is moving. */
-export const CurrentMarker = memo<{ at: Point | undefined; motion: Motion }>(
-  function CurrentMarker({ at, motion: { view, aim } }) {
-    const placed = useAnimatedStyle(() => {
-      const point = aim.get() ?? at;
-      const { x, y } = toScreen(point ?? { x: 0, y: 0 }, view.get());
-      return {
-        opacity: point ? 1 : 0,
-        transform: [{ translateX: x - RING }, { translateY: y - RING }],
-      };
-    });
-    return (
-      <Animated.View testID="current-marker" style={[styles.ring, placed]}>
-        <Ring />
-      </Animated.View>
-    );
-  },
-);
+export const CurrentMarker = memo<{ motion: Motion }>(function CurrentMarker({
+  motion: { view, ring },
+}) {
+  const placed = useAnimatedStyle(() => {
+    const point = ring.get();
+    const { x, y } = toScreen(point ?? { x: 0, y: 0 }, view.get());
+    return {
+      opacity: point ? 1 : 0,
+      transform: [{ translateX: x - RING }, { translateY: y - RING }],
+    };
+  });
+  return (
+    <Animated.View testID="current-marker" style={[styles.ring, placed]}>
+      <Ring />
+    </Animated.View>
+  );
+});
 
 const styles = StyleSheet.create({
   ring: { position: "absolute", left: 0, top: 0, pointerEvents: "none" },

@@ -2,6 +2,7 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  use,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -9,21 +10,23 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Svg from "react-native-svg";
+
 import useLatestCallback from "use-latest-callback";
 import type { Film } from "../../ceph/case";
-import { arrowPoints } from "../../ceph/figure";
+import { pointsAlong } from "../../ceph/figure";
 import type { Box, Size } from "../../ceph/geometry";
 import { sameView, type Stage, type ViewTransform } from "../../ceph/viewport";
 import { useServices } from "../../hook";
 import type { Editing } from "./controller";
-import { FigureLayer, type Layer } from "./figureLayer";
+import type { Layer } from "./figureLayer";
+import { Figures } from "./figures";
 import { FilmImage } from "./filmImage";
 import { touchGesture } from "./gesture";
 import { type Label, Labels } from "./labels";
 import { Loupe } from "./loupe";
-import { CurrentMarker, PlacedMarkers } from "./markers";
+import { CurrentMarker } from "./markers";
 import { ToolPill } from "./toolPill";
+import { TouchWatchContext } from "./touchWatch";
 import { useCanvasView } from "./useCanvasView";
 
 export interface CanvasHandle {
@@ -74,10 +77,11 @@ export function Surface<Key extends string>({
   const gesture = useMemo(() => touchGesture(controller.touch), [controller]);
   const fit = useLatestCallback(() => controller.glideTo(home));
   const keepClear = useMemo(
-    () => (layers ?? []).flatMap(({ shapes }) => arrowPoints(shapes, resting)),
+    () => (layers ?? []).flatMap(({ shapes }) => pointsAlong(shapes, resting)),
     [layers, resting],
   );
 
+  useImperativeHandle(use(TouchWatchContext), () => controller.crowd, [controller]);
   const touchable = useRef<View>(null);
   useEffect(() => device.watchMouse?.(touchable.current!, controller.mouse), [controller, device]);
   useImperativeHandle(
@@ -114,16 +118,9 @@ export function Surface<Key extends string>({
   return (
     <>
       {touchLayer}
-      {/* Android draws an Svg into a bitmap of its own size, so it stays the size of the view. */}
+
       <View aria-hidden style={styles.drawing}>
-        <Svg width={viewport.width} height={viewport.height}>
-          {layers?.map((layer, index) => (
-            <FigureLayer key={`${index} ${layer.look}`} view={motion.view} {...layer} />
-          ))}
-          {editing && (
-            <PlacedMarkers points={editing.points} current={editing.current} motion={motion} />
-          )}
-        </Svg>
+        <Figures layers={layers} markers={Boolean(editing)} viewport={viewport} motion={motion} />
         <Labels
           labels={labels}
           keepClear={keepClear}
@@ -131,7 +128,7 @@ export function Surface<Key extends string>({
           viewport={viewport}
           motion={motion}
         />
-        {editing && <CurrentMarker at={editing.points[editing.current]} motion={motion} />}
+        {editing && <CurrentMarker motion={motion} />}
       </View>
       <View style={[styles.notices, editing?.parked && styles.besideLoupe]}>{notices}</View>
       <ToolPill atHome={sameView(resting, home)} onFit={fit}>

@@ -1,4 +1,4 @@
-import { type FC, type ReactNode, useCallback, useState } from "react";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
@@ -12,7 +12,7 @@ interface ToolPillProps {
   children?: ReactNode;
 }
 
-export const ToolPill: FC<ToolPillProps> = ({ atHome, onFit, children }) => {
+export const ToolPill = memo<ToolPillProps>(function ToolPill({ atHome, onFit, children }) {
   const [adjusting, setAdjusting] = useState(false);
   const adjust = useCallback(() => setAdjusting(true), []);
   return (
@@ -25,7 +25,7 @@ export const ToolPill: FC<ToolPillProps> = ({ atHome, onFit, children }) => {
       {adjusting && <ToneSheet onClose={() => setAdjusting(false)} />}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   dock: {

@@ -3,6 +3,7 @@ import { useSharedValue } from "react-native-reanimated";
 import {
   boundingBox,
   type Box,
+  boxOf,
   cornersOf,
   grown,
   type Point,
@@ -19,10 +20,16 @@ import {
   type ViewTransform,
   zoomOf,
 } from "../../ceph/viewport";
-import { type Controller, createController, type Editing, type Motion } from "./controller";
+import {
+  type Controller,
+  createController,
+  type Editing,
+  type Marked,
+  type Motion,
+} from "./controller";
 
-/** Points kept clear round a framed drawing, for its labels and arrow. */
-const FRAME_MARGIN = 44;
+/** Points kept clear round a framed drawing, for its labels and the pill of tools. */
+const frameMargin = ({ viewport }: Stage): number => Math.min(54, viewport.height / 7);
 
 export interface CanvasView<Key extends string> {
   stage: Stage;
@@ -46,19 +53,21 @@ export function useCanvasView<Key extends string>(
     return {
       film,
       viewport,
-      extent: boundingBox([...cornersOf({ x: 0, y: 0, ...film }), ...cornersOf(roomy)]),
+      extent: boundingBox([...cornersOf(boxOf(film)), ...cornersOf(roomy)]),
     };
   }, [film, viewport, frame]);
   const home = useMemo(
-    () => (frame ? frameView(frame, FRAME_MARGIN, stage) : fitView(stage)),
+    () => (frame ? frameView(frame, frameMargin(stage), stage) : fitView(stage)),
     [frame, stage],
   );
   const [resting, setResting] = useState(home);
 
   const [motion] = useState<Motion>({
     view: useSharedValue({ ...home }),
-    aim: useSharedValue<Point | null>(null),
-    aimedKey: useSharedValue<string | null>(null),
+    points: useSharedValue<Marked>(editing?.points ?? {}),
+    ringedKey: useSharedValue<string | null>(editing?.current ?? null),
+    ring: useSharedValue<Point | null>(null),
+    aiming: useSharedValue(false),
     loupeAt: useSharedValue<Point | null>(null),
     loupeView: useSharedValue({ ...home }),
   });

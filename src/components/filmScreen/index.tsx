@@ -2,6 +2,7 @@ import type { FC, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { metrics } from "../../assets/metrics";
 import { useSideBySide } from "../../hook/useSideBySide";
+import { TouchWatch } from "../filmCanvas/touchWatch";
 import { Screen } from "../screen";
 
 interface FilmScreenProps {
@@ -17,14 +18,16 @@ export const FilmScreen: FC<FilmScreenProps> = ({ header, film, panelStyle, chil
   const beside = useSideBySide();
   return (
     <Screen wide>
-      {!beside && header}
-      <View style={[styles.fill, beside && styles.row]}>
-        <View style={styles.film}>{film}</View>
-        <View style={beside ? styles.beside : [styles.under, panelStyle]}>
-          {beside && header}
-          {children}
+      <TouchWatch>
+        {!beside && header}
+        <View style={[styles.fill, beside && styles.row]}>
+          <View style={styles.film}>{film}</View>
+          <View style={beside ? styles.beside : [styles.under, panelStyle]}>
+            {beside && header}
+            {children}
+          </View>
         </View>
-      </View>
+      </TouchWatch>
     </Screen>
   );
 };
@@ -34,5 +37,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   film: { flex: 1, minHeight: 150 },
   under: { flexShrink: 1 },
-  beside: { width: metrics.panel, maxWidth: "56.5%" },
+  beside: metrics.panel,
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { FC, ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { metrics } from "../../assets/metrics";
 import { AppText } from "../appText";
@@ -13,7 +13,12 @@ interface HeaderProps {
   action?: ReactNode;
 }
 
-export const ScreenHeader: FC<HeaderProps> = ({ title, subtitle, left, action }) => {
+export const ScreenHeader = memo<HeaderProps>(function ScreenHeader({
+  title,
+  subtitle,
+  left,
+  action,
+}) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -42,7 +47,7 @@ export const ScreenHeader: FC<HeaderProps> = ({ title, subtitle, left, action })
       <View style={styles.side}>{action}</View>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { SafeAreaView } from "react-native-safe-area-context";
 import { palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
+import { useSideBySide } from "../../hook/useSideBySide";
 import { AppText } from "../appText";
 import { IconButton } from "../iconButton";
 import { Overlay } from "../overlay";
@@ -15,18 +16,19 @@ interface SheetProps {
   onClose(): void;
   /** As tall as it can be, with content that does its own scrolling. */
   tall?: boolean;
-  /** Leaves what is behind it undimmed. */
+  /** Leaves the film behind it undimmed and, where it can, uncovered. */
   clear?: boolean;
   children: ReactNode;
 }
 
-const Panel: FC<SheetProps> = ({ title, onClose, tall, children }) => {
+const Panel: FC<SheetProps> = ({ title, onClose, tall, clear, children }) => {
+  const aside = useSideBySide() && clear;
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   return (
     <SafeAreaView edges={["top", "left", "right"]} style={styles.foot}>
-      <Animated.View style={[styles.panel, tall && styles.tall, rising]}>
+      <Animated.View style={[styles.panel, tall && styles.tall, aside && styles.aside, rising]}>
         <View style={styles.heading}>
           <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
             {title}
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.screen,
   },
   tall: { flex: 1 },
+  aside: { alignSelf: "flex-end", ...metrics.panel },
   heading: {
     flexDirection: "row",
     alignItems: "center",

@@ -87,11 +87,11 @@ export const CalibrationScreen: FC<CaseScreenProps<"Calibration">> = ({
         <View style={styles.tools}>
           <View style={styles.ends}>
             <Segments
-              label="Point to mark"
+              label="End to mark"
               kind="choice"
               options={ENDS}
               chosen={editing.current}
-              nameOf={(end) => `Point ${end}`}
+              nameOf={(end) => `End ${end}`}
               onChoose={editing.onSelect}
             />
           </View>

@@ -8,6 +8,7 @@ import { IconButton } from "../../components/iconButton";
 import { Screen } from "../../components/screen";
 import { ScreenHeader } from "../../components/screenHeader";
 import { useAppDispatch, useAppSelector } from "../../hook";
+import { useIsShort } from "../../hook/useIsShort";
 import { type Attempt, openCase, refreshList } from "../../redux/cases";
 import { admitCaseFile, type Incoming, pickCaseFile } from "../../redux/importing";
 import type { ScreenProps } from "../../router/routes";
@@ -21,6 +22,7 @@ const MARK: number = require("../../assets/images/splash.png");
 export const CaseListScreen: FC<ScreenProps<"Cases">> = ({ navigation }) => {
   const dispatch = useAppDispatch();
   const cases = useAppSelector((state) => state.library);
+  const short = useIsShort();
   const [request, setRequest] = useState<CaseRequest | null>(null);
   const [incoming, setIncoming] = useState<Incoming | null>(null);
   useFocusEffect(useCallback(() => dispatch(refreshList()), [dispatch]));
@@ -57,7 +59,7 @@ export const CaseListScreen: FC<ScreenProps<"Cases">> = ({ navigation }) => {
       />
       {cases.length === 0 ? (
         <EmptyState
-          picture={<Image source={MARK} aria-hidden style={styles.mark} />}
+          picture={!short && <Image source={MARK} aria-hidden style={styles.mark} />}
           title="No cases yet"
           message="Open a lateral cephalogram, place 24 landmarks and read 28 measurements. Everything stays on this device."
         >

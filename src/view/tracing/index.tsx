@@ -1,4 +1,4 @@
-import { type FC, useCallback, useEffect, useMemo, useRef } from "react";
+import { type FC, useEffect, useMemo, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { palette } from "../../assets/colors";
 import { progressText, summarise } from "../../ceph/case";
@@ -51,9 +51,31 @@ export const TracingScreen: FC<CaseScreenProps<"Tracing">> = ({ traced, navigati
   useEffect(() => show && tracer.choose(show.landmark), [show, tracer]);
 
   const labels = useMemo(() => labelsOf(landmarks, current), [landmarks, current]);
-  const openGlossary = useCallback(
-    () => navigation.navigate("Glossary", { landmark: current }),
+  const glossaryButton = useMemo(
+    () => (
+      <IconButton
+        label="Glossary"
+        icon="book-outline"
+        look="outlined"
+        onPress={() => navigation.navigate("Glossary", { landmark: current })}
+      />
+    ),
     [navigation, current],
+  );
+  const canUndo = Boolean(nextUndo(history));
+  const canRedo = Boolean(nextRedo(history));
+  const placed = Boolean(landmarks[subject]);
+  const tools = useMemo(
+    () => (
+      <EditTools
+        tracer={tracer}
+        canUndo={canUndo}
+        canRedo={canRedo}
+        canRemove={placed}
+        quickTrace={quickTrace}
+      />
+    ),
+    [canRedo, canUndo, placed, quickTrace, tracer],
   );
   const editing: Editing<LandmarkCode> = {
     points: landmarks,
@@ -72,14 +94,7 @@ export const TracingScreen: FC<CaseScreenProps<"Tracing">> = ({ traced, navigati
         <ScreenHeader
           title={traced.label}
           subtitle={progressText(summarise(traced))}
-          action={
-            <IconButton
-              label="Glossary"
-              icon="book-outline"
-              look="outlined"
-              onPress={openGlossary}
-            />
-          }
+          action={glossaryButton}
         />
       }
       film={
@@ -89,15 +104,7 @@ export const TracingScreen: FC<CaseScreenProps<"Tracing">> = ({ traced, navigati
           labels={labels}
           editing={editing}
           notices={<FilmNotices traced={traced} subject={subject} quickTrace={quickTrace} />}
-          tools={
-            <EditTools
-              tracer={tracer}
-              canUndo={Boolean(nextUndo(history))}
-              canRedo={Boolean(nextRedo(history))}
-              canRemove={Boolean(landmarks[subject])}
-              quickTrace={quickTrace}
-            />
-          }
+          tools={tools}
         />
       }
     >
@@ -112,7 +119,7 @@ export const TracingScreen: FC<CaseScreenProps<"Tracing">> = ({ traced, navigati
       ) : (
         <LiveLine traced={traced} code={subject} />
       )}
-      <Toolbar canNudge={Boolean(landmarks[subject])} onNudge={tracer.nudge} />
+      <Toolbar canNudge={placed} onNudge={tracer.nudge} />
     </FilmScreen>
   );
 };

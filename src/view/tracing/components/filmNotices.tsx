@@ -22,6 +22,7 @@ export const FilmNotices: FC<FilmNoticesProps> = ({ traced, subject, quickTrace 
   const placed = placedCodes(traced.landmarks).length;
   const complete = placed === LANDMARK_CODES.length;
   const [openedComplete] = useState(complete);
+  const [warned, setWarned] = useState<Case["calibration"]>(null);
   const warning = scaleWarning(traced.landmarks, traced.calibration);
   const onward = traced.calibration
     ? { title: "See results", onPress: () => navigation.navigate("Results") }
@@ -45,7 +46,13 @@ export const FilmNotices: FC<FilmNoticesProps> = ({ traced, subject, quickTrace 
           actions={[{ title: "Dismiss", onPress: () => dispatch(dismissCheck(subject)) }]}
         />
       )}
-      {warning && <Notice warning text={warning} />}
+      {warning && warned !== traced.calibration && (
+        <Notice
+          warning
+          text={warning}
+          actions={[{ title: "Hide", onPress: () => setWarned(traced.calibration) }]}
+        />
+      )}
     </>
   );
 };
