@@ -68,6 +68,7 @@ test.each([
     edited(({ film }) => (film.dataBase64 = film.dataBase64.replace(/.{76}/g, "$&\n"))),
   ],
   ["a decomposed accent", TEXT.normalize("NFD")],
+  ["a space in its dates", TEXT.replaceAll("T12:00", " 12:00")],
   ["a date in another zone", TEXT.replaceAll("12:00:00.000Z", "14:00:00+02:00")],
 ])("a file with %s reads as the clean one", async (_, text) => {
   expect(await read(text)).toEqual(await read(TEXT));

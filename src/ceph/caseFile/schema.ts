@@ -3,7 +3,10 @@ import { FORMAT_VERSION, SEXES } from "../case";
 import { LANDMARK_CODES } from "../landmarks";
 
 const date = z.pipe(
-  z.iso.datetime({ offset: true }),
+  z.string().check(
+    z.overwrite((text) => text.replace(" ", "T")),
+    z.iso.datetime({ offset: true }),
+  ),
   z.transform((text) => new Date(text).toISOString()),
 );
 const code = z.enum(LANDMARK_CODES);
