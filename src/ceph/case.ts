@@ -72,6 +72,9 @@ export const blankCase = (id: string, details: CaseDetails, film: Film, now: str
   dismissedChecks: {},
 });
 
+export const withDetails = (open: OpenCase, { label, sex }: CaseDetails, now: string): OpenCase =>
+  open.label === label && open.sex === sex ? open : { ...open, label, sex, updatedAt: now };
+
 export const summarise = (traced: Case): CaseSummary => ({
   id: traced.id,
   label: traced.label,

@@ -4,14 +4,14 @@ import {
   freeLabel,
   type OpenCase,
   summarise,
+  withDetails,
   withSuffix,
 } from "../ceph/case";
 import type { Addition } from "../db/caseRepository";
-import { changeDetails } from "./editing";
 import { caseDeleted, casesListed } from "./librarySlice";
 import { reported } from "./problems";
 import type { RootState, Thunk } from "./store";
-import { caseOpened } from "./workSlice";
+import { caseEdited, caseHeld, caseOpened } from "./workSlice";
 
 /** True once done; null or false if it failed, which has then been shown, or was cancelled. */
 export type Attempt = Thunk<Promise<boolean | null>>;
@@ -56,13 +56,14 @@ export const addCases = (addition: Addition): Attempt =>
     return dispatch(activate({ ...addition.cases[0]!, history: [] }));
   });
 
-export const renameCase =
-  (id: string, details: CaseDetails): Thunk<Promise<void>> =>
-  async (dispatch) => {
-    if (!(await dispatch(openCase(id)))) return;
-    dispatch(changeDetails(details));
+export const renameCase = (id: string, details: CaseDetails): Attempt =>
+  reported("The case can't be renamed", async (dispatch) => {
+    const open = await dispatch(loadCase(id));
+    dispatch(caseHeld(open));
+    dispatch(caseEdited(withDetails(open, details, new Date().toISOString())));
     dispatch(refreshList());
-  };
+    return true;
+  });
 
 export const deleteCase = (id: string): Attempt =>
   reported("The case can't be deleted", async (dispatch, _, { repository }) => {

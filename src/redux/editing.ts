@@ -1,5 +1,5 @@
 import { calibrate, parseLength } from "../ceph/calibration";
-import type { CaseDetails, OpenCase } from "../ceph/case";
+import type { OpenCase } from "../ceph/case";
 import { nudged, type Point } from "../ceph/geometry";
 import { placeLandmark, redo, removeLandmark, setCalibration, undo } from "../ceph/history";
 import type { LandmarkCode } from "../ceph/landmarks";
@@ -47,8 +47,3 @@ export const dismissCheck = (code: LandmarkCode): Edit =>
     ...open,
     dismissedChecks: { ...open.dismissedChecks, [code]: open.landmarks[code] },
   }));
-
-export const changeDetails = ({ label, sex }: CaseDetails): Edit =>
-  edit((open, now) =>
-    open.label === label && open.sex === sex ? open : { ...open, label, sex, updatedAt: now },
-  );

@@ -1,5 +1,4 @@
 import type { OpenCase } from "../ceph/case";
-
 import type { RootState } from "./store";
 import { isUnsaved } from "./workSlice";
 

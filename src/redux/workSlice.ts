@@ -28,6 +28,10 @@ export const workSlice = createSlice({
       state.held[open.id] ??= { edited: open, stored: open };
       state.activeId = open.id;
     },
+    /** Holds a case so that it can be edited without becoming the active one. */
+    caseHeld(state, { payload }: PayloadAction<OpenCase>) {
+      state.held[payload.id] ??= { edited: payload, stored: payload };
+    },
     caseEdited(state, { payload }: PayloadAction<OpenCase>) {
       const held = state.held[payload.id];
       if (held) held.edited = payload;
@@ -44,4 +48,4 @@ export const workSlice = createSlice({
     }),
 });
 
-export const { caseOpened, caseEdited, caseStored } = workSlice.actions;
+export const { caseOpened, caseHeld, caseEdited, caseStored } = workSlice.actions;

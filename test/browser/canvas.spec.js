@@ -173,6 +173,17 @@ test("a new known length scales lengths alone, warns of an odd S–N, and can be
   expect(await readings()).toEqual([angle, length]);
 });
 
+test("two taps mark both ends afresh on a calibrated case, and undoing that is announced", async ({
+  app,
+}) => {
+  await app.openSample();
+  await app.press("Calibrate");
+  await app.calibrate({ p1: { x: 300, y: 1500 }, p2: { x: 800, y: 1500 }, knownMm: 50 });
+  await expect.poll(async () => (await app.disk()).calibrations[0].mm_per_px).toBe(0.1);
+  await app.press("Undo");
+  await expect(app.text("The calibration was undone")).toBeVisible();
+});
+
 test.describe("with a mouse and keyboard", () => {
   test.use(DESKTOP);
 

@@ -68,6 +68,7 @@ test("a film that is already here can be kept beside its twin, or replace a chos
   await app.press("Back");
   await app.pick("Open case file", sampleFile({ label: "Third" }));
   await expect(app.role("radio", "Sample (2)")).toContainText("Jan 2027 · 5/24");
+  await expect(app.button("Replace")).toBeDisabled();
   await app.role("radio", "Sample (2)").click();
   await app.press("Replace");
   await expect.poll(() => labels(app)).toEqual(["Sample", "Third"]);

@@ -34,6 +34,25 @@ test("in Quick trace the arrows and the loupe stay with the point just placed, a
   expect(await offCentre(app, HEAD.Or)).toBeLessThan(1);
 });
 
+test("in Quick trace a double tap places one point, a redo moves on, and a case reopens framed", async ({
+  app,
+}) => {
+  await app.openSample({ points: firstOf(4) });
+  await app.page.keyboard.press("Tab");
+  await app.role("switch", "Quick trace").press("Space");
+  const at = await app.onScreen(HEAD.A);
+  await app.page.clock.setFixedTime(Date.now() + 5000);
+  await app.hand.tap(at);
+  await app.view();
+  await app.hand.tap(at);
+  await app.press("Undo", "Redo");
+  await expect(app.part("current-landmark")).toContainText("Point B");
+  await expectStored(app, firstOf(5));
+  await app.press("Back");
+  await app.openCase("Sample");
+  await expect.poll(() => offCentre(app, HEAD.B)).toBeLessThan(60);
+});
+
 test("choosing a landmark frames it only when zoomed in", async ({ app }) => {
   await app.openSample({ points: firstOf(8) });
   const fitted = await app.view();

@@ -4,7 +4,7 @@ import { csvHeader, csvRows } from "../../src/ceph/csv";
 import { ALL_MEASUREMENTS } from "../../src/ceph/measure/catalogue";
 import { reportHtml } from "../../src/ceph/report";
 import { saveLibraryCsv } from "../../src/redux/exporting";
-import { without } from "../support/heads";
+import { moved, without } from "../support/heads";
 import { withSegment } from "../support/images";
 import { run } from "../support/running";
 
@@ -70,6 +70,13 @@ test("a report keeps markup in a label as text, and names an unfinished case's g
     "Traced on",
   ])
     expect(page).toContain(text);
+});
+
+test("a report names a point whose placement is in doubt", () => {
+  expect(reportHtml(sampleCase({ points: moved("A", 14) }), null)).toContain(
+    "Check the placement of A.",
+  );
+  expect(reportHtml(sampleCase(), null)).not.toContain("Check");
 });
 
 test("a report leaves out the film's metadata", () => {

@@ -6,6 +6,7 @@ import { distance } from "../geometry";
 import { LANDMARK_CODES } from "../landmarks";
 import { type Analysis, MAIN_ANALYSES, MORE_ANALYSES } from "../measure/catalogue";
 import { normSource, OUTSIDE_RANGE } from "../measure/wording";
+import { landmarksToCheck } from "../placementChecks";
 import { tracingFigure, wholeFilm } from "./filmFigure";
 import { html, type Markup } from "./markup";
 import { REPORT_STYLES } from "./styles";
@@ -17,16 +18,19 @@ export interface ReportExtras {
   comparison?: Comparison;
 }
 
-function tracedOn({ landmarks, createdAt }: Case): string {
-  const times = Object.values(landmarks).map((point) => point.placedAt);
-  return dayText(times.sort().at(-1) ?? createdAt);
+function tracedOn({ landmarks }: Case): string {
+  const last = Object.values(landmarks)
+    .map((point) => point.placedAt)
+    .sort()
+    .at(-1);
+  return last ? `Traced on ${dayText(last)}` : "Not traced yet";
 }
 
 const sheet = (traced: Case, title: string, body: Markup): Markup =>
   html`<section>
     <header>
       <h1><bdi>${traced.label}</bdi></h1>
-      <p class="quiet">${title} · Sex: ${traced.sex} · Traced on ${tracedOn(traced)}</p>
+      <p class="quiet">${title} · Sex: ${traced.sex} · ${tracedOn(traced)}</p>
     </header>
     ${body}
   </section>`;
@@ -52,6 +56,7 @@ function calibrationText({ calibration }: Case): string {
 
 function casePage(traced: Case, filmBytes: Uint8Array | null): Markup {
   const { film, landmarks, calibration } = traced;
+  const toCheck = landmarksToCheck(traced);
   const unplaced = LANDMARK_CODES.filter((code) => !landmarks[code]);
   return html`<div class="columns">
       <div class="figure">${tracingFigure(film, landmarks)}</div>
@@ -67,6 +72,7 @@ function casePage(traced: Case, filmBytes: Uint8Array | null): Markup {
           ${LANDMARK_CODES.length - unplaced.length} of ${LANDMARK_CODES.length} placed.
           ${unplaced.length > 0 && `Not placed: ${unplaced.join(", ")}.`}
         </p>
+        ${toCheck.length > 0 && html`<p><b>Check the placement of ${toCheck.join(", ")}.</b></p>`}
         <h2>Calibration</h2>
         <p>${calibrationText(traced)} <b>${scaleWarning(landmarks, calibration)}</b></p>
       </div>

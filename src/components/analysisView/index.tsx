@@ -7,7 +7,7 @@ import type { Analysis } from "../../ceph/measure/catalogue";
 import { readAll, type Reading } from "../../ceph/measure/reading";
 import { normSource, OUTSIDE_RANGE } from "../../ceph/measure/wording";
 import { useAppDispatch } from "../../hook";
-import { changeDetails } from "../../redux/editing";
+import { renameCase } from "../../redux/cases";
 import { AppText } from "../appText";
 import { RenameDialog } from "../caseDetails";
 import { Notice } from "../notice";
@@ -81,7 +81,7 @@ export const AnalysisView: FC<AnalysisViewProps> = ({ traced, analyses }) => {
       {settingSex && (
         <RenameDialog
           details={traced}
-          onSave={(details) => dispatch(changeDetails(details))}
+          onSave={(details) => dispatch(renameCase(traced.id, details))}
           onClose={() => setSettingSex(false)}
         />
       )}

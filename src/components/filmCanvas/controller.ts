@@ -1,11 +1,13 @@
 import { Easing, type SharedValue, withTiming } from "react-native-reanimated";
-import { add, type Point } from "../../ceph/geometry";
+import { add, distance, type Point } from "../../ceph/geometry";
 import { LOUPE, loupeCentre, PARKED_LOUPE } from "../../ceph/loupe";
 import { type Aim, IDLE, stepTouch, type Targets, type TouchEvent } from "../../ceph/touches";
 import { anchorView, middleOf, type Stage, toImage, type ViewTransform } from "../../ceph/viewport";
 import type { MouseHandlers } from "../../device";
 
 const GLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+/** Tighter than for a button, since a deliberate next point is often near the middle too. */
+const DOUBLE_TAP = { ms: 240, radius: 12 };
 const WHEEL_REST_MS = 120;
 
 export type Marked = Partial<Record<string, Point>>;
@@ -58,6 +60,7 @@ export function createController<Key extends string>(
   let { stage, editing } = first;
   let view = initial;
   let touches = IDLE;
+  let lifted: { at: Point; time: number } | undefined;
   let gliding = false;
   let awaitingFrame = false;
   let wheelTimer: ReturnType<typeof setTimeout> | undefined;
@@ -112,8 +115,14 @@ export function createController<Key extends string>(
     onRest(view);
   }
 
+  /** Whether a finger is the second half of a double tap whose first sent the view on to the next point. */
+  function repeatsLift({ fingers: [finger], time }: TouchEvent): boolean {
+    if (!lifted || !finger) return false;
+    return time - lifted.time < DOUBLE_TAP.ms && distance(finger, lifted.at) < DOUBLE_TAP.radius;
+  }
+
   function touch(event: TouchEvent): void {
-    if (touches.mode === "idle" && event.phase !== "down") return;
+    if (touches.mode === "idle" && (event.phase !== "down" || repeatsLift(event))) return;
     stopGlide();
     const step = stepTouch(touches, event, { stage, view, targets: editing ?? null });
     touches = step.state;
@@ -128,9 +137,11 @@ export function createController<Key extends string>(
     );
     if (touches.mode !== "idle") return;
     rest();
+
     if (step.place) editing?.onPlace(step.place.key, step.place.at);
     else if (step.select) editing?.onSelect(step.select);
     else editing?.onIdle();
+    lifted = gliding ? { at: event.fingers[0]!, time: event.time } : undefined;
   }
 
   return {

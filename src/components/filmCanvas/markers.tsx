@@ -4,7 +4,6 @@ import Animated, { useAnimatedProps, useAnimatedStyle } from "react-native-reani
 import Svg, { Circle } from "react-native-svg";
 import { palette } from "../../assets/colors";
 import { figurePath, type Shape } from "../../ceph/figure";
-
 import { toScreen } from "../../ceph/viewport";
 import type { Motion } from "./controller";
 import { AnimatedPath, DOT } from "./figureLayer";

@@ -10,7 +10,6 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-
 import useLatestCallback from "use-latest-callback";
 import type { Film } from "../../ceph/case";
 import { pointsAlong } from "../../ceph/figure";
@@ -25,7 +24,7 @@ import { touchGesture } from "./gesture";
 import { type Label, Labels } from "./labels";
 import { Loupe } from "./loupe";
 import { CurrentMarker } from "./markers";
-import { ToolPill } from "./toolPill";
+import { cornerPillEdge, ToolPill } from "./toolPill";
 import { TouchWatchContext } from "./touchWatch";
 import { useCanvasView } from "./useCanvasView";
 
@@ -77,8 +76,11 @@ export function Surface<Key extends string>({
   const gesture = useMemo(() => touchGesture(controller.touch), [controller]);
   const fit = useLatestCallback(() => controller.glideTo(home));
   const keepClear = useMemo(
-    () => (layers ?? []).flatMap(({ shapes }) => pointsAlong(shapes, resting)),
-    [layers, resting],
+    () =>
+      layers
+        ?.flatMap(({ shapes }) => pointsAlong(shapes, resting))
+        .concat(cornerPillEdge(viewport)) ?? [],
+    [layers, resting, viewport],
   );
 
   useImperativeHandle(use(TouchWatchContext), () => controller.crowd, [controller]);

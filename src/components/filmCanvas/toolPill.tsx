@@ -2,8 +2,16 @@ import { memo, type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
+import type { Point, Size } from "../../ceph/geometry";
 import { IconButton } from "../iconButton";
 import { ToneSheet } from "./toneSheet";
+
+/** Screen points along the top of the pill when it sits in the corner, for labels to keep off. */
+export const cornerPillEdge = ({ height }: Size): Point[] =>
+  Array.from({ length: metrics.target }, (_, index) => ({
+    x: 6 + 2 * index,
+    y: height - metrics.target,
+  }));
 
 interface ToolPillProps {
   atHome: boolean;

@@ -45,8 +45,8 @@ export const sendReport: Device["sendReport"] = async (name, html) => {
     document.body.append(frame);
   });
   // Browsers name the PDF after the outer page.
-  const { title } = document;
+
   document.title = name;
-  frame.contentWindow!.onafterprint = () => (document.title = title);
+  frame.contentWindow!.onafterprint = () => (document.title = "Acetate");
   frame.contentWindow!.print();
 };

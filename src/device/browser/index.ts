@@ -4,25 +4,28 @@ import { openIndexedDb } from "./database";
 import { pickFile, sendFile, sendReport, shareText } from "./files";
 import { createFilmStore } from "./films";
 import { imageSize } from "./imageSize";
-import { watchKeys } from "./keys";
+import { setUpKeyboard, watchKeys } from "./keys";
 import { claimStorage, guardExit, onBackground, onUpdateReady } from "./lifecycle";
 import { watchMouse } from "./mouse";
 
-export const createBrowserDevice = (): Device => ({
-  claimStorage,
-  openDatabase: openIndexedDb,
-  films: createFilmStore(),
-  onBackground,
-  guardExit,
-  onUpdateReady,
-  newId,
-  sha256,
-  imageSize,
-  pickFile,
-  sendFile,
-  shareText,
-  copyText: (text) => navigator.clipboard.writeText(text),
-  sendReport,
-  watchMouse,
-  watchKeys,
-});
+export function createBrowserDevice(): Device {
+  setUpKeyboard();
+  return {
+    claimStorage,
+    openDatabase: openIndexedDb,
+    films: createFilmStore(),
+    onBackground,
+    guardExit,
+    onUpdateReady,
+    newId,
+    sha256,
+    imageSize,
+    pickFile,
+    sendFile,
+    shareText,
+    copyText: (text) => navigator.clipboard.writeText(text),
+    sendReport,
+    watchMouse,
+    watchKeys,
+  };
+}

@@ -10,7 +10,15 @@ const PLAIN_KEYS: Partial<Record<string, KeyCommand>> = {
   Backspace: "remove",
 };
 
-export const isTyping = (event: KeyboardEvent): boolean => event.target instanceof HTMLInputElement;
+/** Whether focus was last moved with Tab, and not left on a control by a click. */
+let tabbing = false;
+
+/** Whether a key is meant for a text field, a dialog, or a control that was reached with Tab. */
+export function isSpokenFor({ key, target }: KeyboardEvent): boolean {
+  if (target instanceof HTMLInputElement || document.querySelector("[aria-modal=true]"))
+    return true;
+  return (key === "Enter" || key === " ") && tabbing && target !== document.body;
+}
 
 function commandOf({
   key,
@@ -28,14 +36,24 @@ function commandOf({
   return PLAIN_KEYS[key];
 }
 
-export function watchKeys(handlers: () => KeyHandlers): Unsubscribe {
-  let tabbing = false;
-  return listen(window, {
+export function setUpKeyboard(): void {
+  listen(document, {
     pointerdown: () => (tabbing = false),
     keydown(event) {
       tabbing ||= event.key === "Tab";
-      if (isTyping(event) || document.querySelector("[aria-modal=true]")) return;
-      if (event.key === "Enter" && tabbing && event.target !== document.body) return;
+      // React Native for Web lets Space press only a button.
+      const control = event.target as HTMLElement;
+      if (event.key !== " " || !control.matches("[aria-checked], [aria-selected]")) return;
+      event.preventDefault();
+      if (!event.repeat) control.click();
+    },
+  });
+}
+
+export function watchKeys(handlers: () => KeyHandlers): Unsubscribe {
+  return listen(window, {
+    keydown(event) {
+      if (isSpokenFor(event)) return;
       const command = commandOf(event);
       const handle = command && handlers()[command];
       if (!handle) return;

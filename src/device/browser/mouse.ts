@@ -1,7 +1,7 @@
 import type { View } from "react-native";
 import type { MouseHandlers, Unsubscribe } from "..";
 import { clamp, type Point, vector } from "../../ceph/geometry";
-import { isTyping } from "./keys";
+import { isSpokenFor } from "./keys";
 import { listen } from "./listen";
 
 const LINE_PX = 32;
@@ -53,7 +53,7 @@ export function watchMouse(view: View, handlers: MouseHandlers): Unsubscribe {
     }),
     listen(window, {
       keydown(event) {
-        if (event.key !== " " || isTyping(event) || !element.matches(":hover")) return;
+        if (event.key !== " " || isSpokenFor(event) || !element.matches(":hover")) return;
         // Or else the space would also press whichever button was clicked last.
         event.preventDefault();
         event.stopPropagation();

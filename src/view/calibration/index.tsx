@@ -1,6 +1,5 @@
 import { type FC, useEffect, useRef, useState } from "react";
 import { Keyboard, ScrollView, StyleSheet, type TextInput, View } from "react-native";
-
 import { metrics } from "../../assets/metrics";
 import { spanAdvice } from "../../ceph/calibration";
 import { Refusal } from "../../ceph/refusal";

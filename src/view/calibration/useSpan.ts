@@ -21,6 +21,7 @@ export function useSpan({ calibration, film }: Case): Span {
   );
   const [current, setCurrent] = useState<End>("1");
   const [subject, setSubject] = useState<End>("1");
+  const [begun, setBegun] = useState(false);
   const [inLoupe, setInLoupe] = useState(false);
 
   const nudge = useLatestCallback((step: Point) => {
@@ -40,8 +41,9 @@ export function useSpan({ calibration, film }: Case): Span {
   function place(end: End, at: Point): void {
     setPoints({ ...points, [end]: at });
     select(end);
-    // The next touch marks the other end, while the arrows stay with this one.
-    setCurrent(ENDS.find((other) => other !== end && !points[other]) ?? end);
+    // After the first mark, the next touch marks the other end, while the arrows stay with this one.
+    if (!begun) setCurrent(end === "1" ? "2" : "1");
+    setBegun(true);
   }
 
   const parked = inLoupe ? subject : null;

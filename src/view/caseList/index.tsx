@@ -25,7 +25,15 @@ export const CaseListScreen: FC<ScreenProps<"Cases">> = ({ navigation }) => {
   const short = useIsShort();
   const [request, setRequest] = useState<CaseRequest | null>(null);
   const [incoming, setIncoming] = useState<Incoming | null>(null);
-  useFocusEffect(useCallback(() => dispatch(refreshList()), [dispatch]));
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(refreshList());
+      return () => {
+        setRequest(null);
+        setIncoming(null);
+      };
+    }, [dispatch]),
+  );
 
   const trace = useLatestCallback(async (opening: Attempt) => {
     if (await dispatch(opening)) navigation.navigate("Tracing");

@@ -1,16 +1,11 @@
-import { type FC, useEffect, useMemo, useRef } from "react";
+import { type FC, useEffect, useMemo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { palette } from "../../assets/colors";
 import { progressText, summarise } from "../../ceph/case";
 import { nextRedo, nextUndo } from "../../ceph/history";
 import { type LandmarkCode, placedCodes, type Points } from "../../ceph/landmarks";
 import { areNeighbours } from "../../ceph/shape/neighbours";
-import {
-  type CanvasHandle,
-  type Editing,
-  FilmCanvas,
-  type Label,
-} from "../../components/filmCanvas";
+import { type Editing, FilmCanvas, type Label } from "../../components/filmCanvas";
 import { FilmScreen } from "../../components/filmScreen";
 import { IconButton } from "../../components/iconButton";
 import { ScreenHeader } from "../../components/screenHeader";
@@ -41,11 +36,11 @@ export const TracingScreen: FC<CaseScreenProps<"Tracing">> = ({ traced, navigati
   const beside = useSideBySide();
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const quickTrace = useAppSelector((state) => state.preferences.edited.quickTrace);
-  const canvas = useRef<CanvasHandle>(null);
-  const [tracer, justPlaced] = useTracer(canvas);
+
+  const [tracer, justPlaced] = useTracer();
   const subject = justPlaced ?? current;
 
-  const { next, previous, undo, redo, remove } = tracer;
+  const { attach, next, previous, undo, redo, remove } = tracer;
   useKeys({ next, previous, undo, redo, remove });
   const show = route.params?.show;
   useEffect(() => show && tracer.choose(show.landmark), [show, tracer]);
@@ -99,7 +94,7 @@ export const TracingScreen: FC<CaseScreenProps<"Tracing">> = ({ traced, navigati
       }
       film={
         <FilmCanvas
-          ref={canvas}
+          ref={attach}
           film={traced.film}
           labels={labels}
           editing={editing}

@@ -1,4 +1,4 @@
-import { type RefObject, useMemo, useState } from "react";
+import { useState } from "react";
 import type { OpenCase } from "../../ceph/case";
 import { boxOf, contains, grown, type Point } from "../../ceph/geometry";
 import { type LandmarkCode, nextUnplaced, stepFrom } from "../../ceph/landmarks";
@@ -9,13 +9,13 @@ import { useServices } from "../../hook";
 import { nudge, place, redoEdit, remove, selectLandmark, undoEdit } from "../../redux/editing";
 import { preferencesChanged } from "../../redux/preferencesSlice";
 import { selectActiveCase } from "../../redux/selectors";
-
 import type { AppStore } from "../../redux/store";
 
 const ZOOMED_IN = 1.05;
 const IN_SIGHT_MARGIN = 56;
 
 export interface Tracer {
+  attach(canvas: CanvasHandle | null): void;
   place(code: LandmarkCode, at: Point): void;
   /** Selects a landmark that was tapped on the film, and so is in sight. */
   select(code: LandmarkCode): void;
@@ -36,18 +36,18 @@ export interface Tracer {
  * What the Tracing screen's controls do. In Quick trace a lift moves on to the next landmark, while
  * the arrows and the loupe stay with the one just placed, which is given beside the controls.
  */
-export function useTracer(canvas: RefObject<CanvasHandle | null>): [Tracer, LandmarkCode | null] {
+export function useTracer(): [Tracer, LandmarkCode | null] {
   const { store } = useServices();
   const [justPlaced, setJustPlaced] = useState<LandmarkCode | null>(null);
-  const tracer = useMemo(() => createTracer(store, canvas, setJustPlaced), [store, canvas]);
+  const [tracer] = useState(() => createTracer(store, setJustPlaced));
   return [tracer, justPlaced];
 }
 
 function createTracer(
   { dispatch, getState }: AppStore,
-  canvas: RefObject<CanvasHandle | null>,
   onHold: (code: LandmarkCode | null) => void,
 ): Tracer {
+  let canvas: CanvasHandle | null | undefined;
   let held: LandmarkCode | null = null;
   const hold = (code: LandmarkCode | null): void => onHold((held = code));
   const open = (): OpenCase => selectActiveCase(getState())!;
@@ -56,7 +56,7 @@ function createTracer(
 
   function frame(): void {
     const { currentLandmark, landmarks } = open();
-    canvas.current?.glide((view, stage) => {
+    canvas?.glide((view, stage) => {
       const working = quick() ? viewOfLandmark(currentLandmark, landmarks, stage) : null;
       if (working || zoomOf(view, stage) < ZOOMED_IN) return working;
       return viewOfLandmark(currentLandmark, landmarks, stage, view.scale);
@@ -73,6 +73,14 @@ function createTracer(
     frame();
   }
 
+  /** What follows the placing of a landmark. */
+  function moveOn(code: LandmarkCode): void {
+    const next = quick() ? nextUnplaced(code, open().landmarks) : undefined;
+    dispatch(selectLandmark(next ?? code));
+    hold(quick() ? code : null);
+    if (next) frame();
+  }
+
   /** Follows an undo or redo only if what it changed is out of sight, or Quick trace had moved on. */
   function travel(step: typeof undoEdit): void {
     hold(null);
@@ -81,8 +89,9 @@ function createTracer(
     const code = after.currentLandmark;
     const changed = after.landmarks[code] ?? before.landmarks[code];
     if (!changed || after.landmarks === before.landmarks) return;
+    if (quick() && step === redoEdit && !before.landmarks[code]) return moveOn(code);
     if (quick() && code !== before.currentLandmark) return frame();
-    canvas.current?.glide((view, stage) =>
+    canvas?.glide((view, stage) =>
       contains(grown(boxOf(stage.viewport), -IN_SIGHT_MARGIN), toScreen(changed, view)) ||
       zoomOf(view, stage) < ZOOMED_IN
         ? null
@@ -91,12 +100,14 @@ function createTracer(
   }
 
   return {
+    attach(handle) {
+      const opening = canvas === undefined;
+      canvas = handle;
+      if (opening && quick() && !open().landmarks[open().currentLandmark]) frame();
+    },
     place(code, at) {
-      const { landmarks } = dispatch(place(code, at));
-      const next = quick() ? nextUnplaced(code, landmarks) : undefined;
-      dispatch(selectLandmark(next ?? code));
-      hold(quick() ? code : null);
-      if (next) frame();
+      dispatch(place(code, at));
+      moveOn(code);
     },
     select,
     choose,

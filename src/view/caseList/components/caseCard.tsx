@@ -1,12 +1,10 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { palette } from "../../../assets/colors";
 import { metrics } from "../../../assets/metrics";
 import { type CaseSummary, summaryText } from "../../../ceph/case";
 import { LANDMARK_CODES } from "../../../ceph/landmarks";
 import { AppText } from "../../../components/appText";
-
 import { IconButton } from "../../../components/iconButton";
 import { Tappable } from "../../../components/tappable";
 import type { CaseRequest } from "./caseActions";

@@ -17,6 +17,10 @@ export const Library = memo<LibraryProps>(function Library({ cases, ...handlers 
   const dispatch = useAppDispatch();
   const noticeSeen = useAppSelector((state) => state.preferences.edited.backupNoticeSeen);
   const [query, setQuery] = useState("");
+  // A search that is left standing must not hide a case that has just been added.
+  const [count, setCount] = useState(cases.length);
+  if (count !== cases.length) setCount(cases.length);
+  if (count < cases.length) setQuery("");
   const found = useMemo(() => searchCases(cases, query), [cases, query]);
 
   const backupNotice = (

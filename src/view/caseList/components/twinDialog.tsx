@@ -19,8 +19,9 @@ export const TwinDialog: FC<TwinDialogProps> = ({
   onAdmit,
   onClose,
 }) => {
+  // Among several, one is offered only if it is plainly the case that the file was saved from.
   const [chosen, setChosen] = useState(
-    twins.find(({ label }) => label === traced.label) ?? twins[0]!,
+    twins.length === 1 ? twins[0] : twins.find(({ label }) => label === traced.label),
   );
   return (
     <Dialog
@@ -28,13 +29,15 @@ export const TwinDialog: FC<TwinDialogProps> = ({
       title="This film is already here"
       message={`The file holds “${traced.label}” (${summaryText(summarise(traced))}).`}
       actions={[
-        { title: "Replace", kind: "second", onPress: () => onAdmit(chosen.id) },
+        { title: "Replace", kind: "second", disabled: !chosen, onPress: () => onAdmit(chosen?.id) },
         { title: "Keep both", onPress: () => onAdmit() },
       ]}
       onClose={onClose}
     >
       <View style={styles.list}>
-        <AppText variant="note">Replace would delete this case:</AppText>
+        <AppText variant="note">
+          {chosen ? "Replace would delete this case:" : "To replace a case, choose it:"}
+        </AppText>
         <View role="radiogroup" aria-label="Case to replace" style={styles.list}>
           {twins.map((twin) => (
             <ActionRow

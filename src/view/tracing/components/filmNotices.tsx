@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { type FC, useState } from "react";
 import { scaleWarning } from "../../../ceph/calibration";
-import type { Case } from "../../../ceph/case";
+import type { OpenCase } from "../../../ceph/case";
+import { nextRedo } from "../../../ceph/history";
 import { LANDMARK_CODES, type LandmarkCode, placedCodes } from "../../../ceph/landmarks";
 import { Notice } from "../../../components/notice";
 import { useAppDispatch } from "../../../hook";
@@ -9,7 +10,7 @@ import { dismissCheck } from "../../../redux/editing";
 import { useLandmarksToCheck } from "../../../hook/useLandmarksToCheck";
 
 interface FilmNoticesProps {
-  traced: Case;
+  traced: OpenCase;
   /** The landmark that the arrows would move. */
   subject: LandmarkCode;
   quickTrace: boolean;
@@ -22,7 +23,7 @@ export const FilmNotices: FC<FilmNoticesProps> = ({ traced, subject, quickTrace 
   const placed = placedCodes(traced.landmarks).length;
   const complete = placed === LANDMARK_CODES.length;
   const [openedComplete] = useState(complete);
-  const [warned, setWarned] = useState<Case["calibration"]>(null);
+  const [warned, setWarned] = useState<OpenCase["calibration"]>(null);
   const warning = scaleWarning(traced.landmarks, traced.calibration);
   const onward = traced.calibration
     ? { title: "See results", onPress: () => navigation.navigate("Results") }
@@ -38,6 +39,9 @@ export const FilmNotices: FC<FilmNoticesProps> = ({ traced, subject, quickTrace 
       )}
       {quickTrace && complete && !openedComplete && (
         <Notice icon="flag-outline" text={`All ${placed} are placed.`} actions={[onward]} />
+      )}
+      {nextRedo(traced.history)?.kind === "calibrate" && (
+        <Notice icon="arrow-undo-outline" text="The calibration was undone. Redo brings it back." />
       )}
       {doubted && (
         <Notice
