@@ -1,6 +1,10 @@
 import { registerRootComponent } from "expo";
+import { InteractionManager } from "react-native";
 import { App } from "./App";
 import { createBrowserDevice } from "./src/device/browser";
+
+// Without a deadline a list adds rows only in idle callbacks, which Chromium can withhold for good.
+InteractionManager.setDeadline(8);
 
 const device = createBrowserDevice();
 

@@ -1,3 +1,4 @@
+import { pageScript } from "../../dev/bench/probe";
 import { greysAt } from "../../dev/driver/pixels";
 import { anotherFilm, PRACTICE, sampleFile, upload } from "../../dev/driver/samples";
 import { add, centreOf } from "../../src/ceph/geometry";
@@ -44,6 +45,16 @@ test("a case opens after a swipe that was cancelled", async ({ app }) => {
   await expect.poll(async () => centreOf(await app.card("Sample").boundingBox())).toEqual(from);
   await app.openCase("Sample");
   await expect(app.button("Results")).toBeVisible();
+});
+
+test("a long list goes on loading as it is scrolled", async ({ app, url }) => {
+  await app.page.goto(`${url}metadata.json`);
+  await app.page.evaluate(pageScript("library.ts", "library"));
+  await app.page.evaluate(() => window.library.seed(60, "", { width: 1600, height: 2000 }));
+  await app.visit(url);
+  for (let number = 5; number <= 60; number += 5)
+    await app.card(`Case ${number}`).scrollIntoViewIfNeeded();
+  await expect(app.card("Case 60")).toBeInViewport();
 });
 
 test("the backup notice is shown until it is acknowledged", async ({ app }) => {
