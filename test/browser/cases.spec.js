@@ -47,13 +47,18 @@ test("a case opens after a swipe that was cancelled", async ({ app }) => {
   await expect(app.button("Results")).toBeVisible();
 });
 
-test("a long list goes on loading as it is scrolled", async ({ app, url }) => {
+test("a long list goes on loading as it is scrolled, even with no idle time", async ({
+  app,
+  url,
+}) => {
   await app.page.goto(`${url}metadata.json`);
   await app.page.evaluate(pageScript("library.ts", "library"));
   await app.page.evaluate(() => window.library.seed(60, "", { width: 1600, height: 2000 }));
+  await app.page.addInitScript(() => (window.requestIdleCallback = () => 1));
   await app.visit(url);
-  for (let number = 5; number <= 60; number += 5)
+  for (let number = 10; number <= 60; number += 10) {
     await app.card(`Case ${number}`).scrollIntoViewIfNeeded();
+  }
   await expect(app.card("Case 60")).toBeInViewport();
 });
 
