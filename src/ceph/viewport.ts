@@ -1,4 +1,4 @@
-import { type Box, centreOf, clamp, distance, type Point, type Size } from "./geometry";
+import { type Box, boxOf, centreOf, clamp, distance, type Point, type Size } from "./geometry";
 
 export const MAX_ZOOM = 16;
 
@@ -15,8 +15,7 @@ export interface Stage {
   extent?: Box;
 }
 
-const extentOf = ({ film, extent }: Stage): Box =>
-  extent ?? { x: 0, y: 0, width: film.width, height: film.height };
+const extentOf = ({ film, extent }: Stage): Box => extent ?? boxOf(film);
 
 export function toScreen(point: Point, view: ViewTransform): Point {
   "worklet";
@@ -71,16 +70,10 @@ export const fitView = (stage: Stage): ViewTransform =>
   centreView(centreOf(extentOf(stage)), fitScale(stage), stage);
 
 /** Centres a box of the film, as large as fits with `margin` points clear on every side. */
-export function frameView(
-  box: Box,
-  margin: number,
-  stage: Stage,
-  maxScale = Infinity,
-): ViewTransform {
+export function frameView(box: Box, margin: number, stage: Stage): ViewTransform {
   const scale = Math.min(
     Math.max(stage.viewport.width - 2 * margin, 1) / box.width,
     Math.max(stage.viewport.height - 2 * margin, 1) / box.height,
-    maxScale,
   );
   return centreView(centreOf(box), scale, stage);
 }

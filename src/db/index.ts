@@ -62,10 +62,10 @@ export async function openRepository(
 
   async function remove(id: string): Promise<void> {
     const changes = await removal(id);
-    const [traced] = await readCases(tables, [id]);
-    const takesFilm = traced && changes.some(({ table }) => table === "films");
-    await tables.write(changes).catch((error: unknown) => {
-      if (!takesFilm) throw error;
+    await tables.write(changes).catch(async (error: unknown) => {
+      const takesFilm = changes.some(({ table }) => table === "films");
+      const [traced] = takesFilm ? await readCases(tables, [id]) : [];
+      if (!traced) throw error;
       // Even deleting takes room, so in full storage the film must give up its own first.
       return withoutFilm(device.films, traced.film, () => tables.write(changes));
     });

@@ -85,7 +85,7 @@ export function createController<Key extends string>(
 
   /** Holds the film where the eye sees it. */
   function stopGlide(): void {
-    if (gliding) show({ ...motion.view.get() });
+    if (gliding) show(motion.view.get());
   }
 
   function showRing(aim?: Aim<Key>): void {
