@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { addCompileHint } from "./compileHints";
 import { writeServiceWorker } from "./serviceWorker";
 
 /** It goes in a meta tag: sent as a header, it would also stop the service worker from caching. */
@@ -29,9 +30,11 @@ execFileSync(
   },
 );
 
-const fonts = readdirSync("dist", { recursive: true, encoding: "utf8" }).filter((file) =>
-  file.endsWith(".ttf"),
-);
+const files = readdirSync("dist", { recursive: true, encoding: "utf8" });
+for (const file of files)
+  if (/(index|caseScreens)-\w+\.js$/.test(file)) addCompileHint(`dist/${file}`);
+
+const fonts = files.filter((file) => file.endsWith(".ttf"));
 const tags = [
   `<meta http-equiv="Content-Security-Policy" content="${POLICY}" />`,
   `<meta name="service-worker" content="/sw.js" />`,
