@@ -25,22 +25,14 @@ const readStore = <T>(
 
 /** What is really in IndexedDB, read without the app. */
 export async function readDisk(page: Page): Promise<Disk> {
-  const chunks = await readStore<{ key: string; value: string }>(
-    page,
-    "acetate",
-    "LokiIncrementalData",
-    "getAll",
-  );
-  const rows = <Table extends keyof Rows>(table: Table): Rows[Table][] =>
-    chunks
-      .filter(({ key }) => key.startsWith(`${table}.chunk.`))
-      .flatMap(({ value }) => JSON.parse(value));
+  const rows = <Table extends keyof Rows>(table: Table): Promise<Rows[Table][]> =>
+    readStore(page, "acetate", table, "getAll");
   return {
-    cases: rows("cases"),
-    films: rows("films"),
-    landmark_points: rows("landmark_points"),
-    calibrations: rows("calibrations"),
-    history_entries: rows("history_entries"),
+    cases: await rows("cases"),
+    films: await rows("films"),
+    landmark_points: await rows("landmark_points"),
+    calibrations: await rows("calibrations"),
+    history_entries: await rows("history_entries"),
     files: await readStore<string>(page, "acetate-films", "films", "getAllKeys"),
   };
 }

@@ -1,4 +1,3 @@
-import { Q } from "@nozbe/watermelondb";
 import type { Case, OpenCase } from "../ceph/case";
 import { calibrationFromRow } from "./model/calibration";
 import { caseFromRow } from "./model/case";
@@ -7,17 +6,14 @@ import { entryFromRow } from "./model/historyEntry";
 import { pointFromRow } from "./model/landmarkPoint";
 import type { Tables } from "./tables";
 
-const among = (column: string, values: readonly string[]): Q.Clause =>
-  Q.where(column, Q.oneOf([...values]));
-
-export async function readCases(tables: Tables, ids: readonly string[]): Promise<Case[]> {
+export async function readCases(tables: Tables, ids: string[]): Promise<Case[]> {
   const [rows, points, calibrations] = await Promise.all([
-    tables.select("cases", among("id", ids)),
-    tables.select("landmark_points", among("case_id", ids)),
-    tables.select("calibrations", among("case_id", ids)),
+    tables.select("cases", { id: ids }),
+    tables.select("landmark_points", { case_id: ids }),
+    tables.select("calibrations", { case_id: ids }),
   ]);
   const filmIds = rows.map((row) => row.film_id);
-  const filmRows = await tables.select("films", among("id", filmIds));
+  const filmRows = await tables.select("films", { id: filmIds });
   const films = new Map(filmRows.map((row) => [row.id, filmFromRow(row)]));
 
   const cases = new Map(
@@ -34,7 +30,8 @@ export async function readCases(tables: Tables, ids: readonly string[]): Promise
 export async function readOpenCase(tables: Tables, id: string): Promise<OpenCase | null> {
   const [[traced], entries] = await Promise.all([
     readCases(tables, [id]),
-    tables.select("history_entries", Q.where("case_id", id), Q.sortBy("seq")),
+    tables.select("history_entries", { case_id: [id] }),
   ]);
-  return traced ? { ...traced, history: entries.map(entryFromRow) } : null;
+  const history = entries.map(entryFromRow).sort((a, b) => a.seq - b.seq);
+  return traced ? { ...traced, history } : null;
 }

@@ -24,7 +24,7 @@ export interface CaseRepository {
   /** Reads no landmarks, history or film bytes. In no particular order. */
   listCases(): Promise<CaseSummary[]>;
   /** Without history, in the order asked for. Unknown ids are left out. */
-  readCases(ids: readonly string[]): Promise<Case[]>;
+  readCases(ids: string[]): Promise<Case[]>;
   openCase(id: string): Promise<OpenCase | null>;
   addCases(addition: Addition): Promise<void>;
   /**
@@ -39,6 +39,9 @@ export interface CaseRepository {
   readFilm(film: Film): Promise<Uint8Array | null>;
   /** An address for the pixels as stored, with no orientation tag, or null if the film is missing. */
   showFilm(film: Film): Promise<string | null>;
+
+  /** Removes the files that no case names. It never rejects: the next sweep makes good a failure. */
+  sweepFilms(): Promise<void>;
 
   loadPreferences(): Promise<Preferences>;
   savePreferences(preferences: Preferences): Promise<void>;

@@ -19,22 +19,6 @@ export async function keepFilm(store: FilmStore, film: Film, bytes: Uint8Array):
   }
 }
 
-/** Does some work with a film's files removed, and puts them back if it fails. */
-export async function withoutFilm(
-  store: FilmStore,
-  film: Film,
-  work: () => Promise<void>,
-): Promise<void> {
-  const bytes = await store.read(film.filePath);
-  try {
-    for (const name of namesOf(film)) await store.remove(name);
-    await work();
-  } catch (error) {
-    if (bytes) await keepFilm(store, film, bytes);
-    throw error;
-  }
-}
-
 /** Removes every file that belongs to none of these films. */
 export async function sweepFilms(store: FilmStore, films: Film[]): Promise<void> {
   const wanted = new Set(films.flatMap(namesOf));

@@ -1,4 +1,3 @@
-import { Q } from "@nozbe/watermelondb";
 import type { Device } from "../device";
 import { caseChanges } from "./caseChanges";
 import { readCases, readOpenCase } from "./caseQueries";
@@ -8,7 +7,7 @@ import {
   DEFAULT_PREFERENCES,
   type Preferences,
 } from "./caseRepository";
-import { keepFilm, shownName, sweepFilms, withoutFilm } from "./filmFiles";
+import { keepFilm, shownName, sweepFilms } from "./filmFiles";
 import { migrations } from "./migrations";
 import { summaryFromRow } from "./model/case";
 import { filmFromRow, filmToRow } from "./model/film";
@@ -23,8 +22,9 @@ const PREFERENCES = "preferences";
  */
 export async function openRepository(
   device: Pick<Device, "openDatabase" | "films">,
+  onUpgrading?: () => void,
 ): Promise<CaseRepository> {
-  const tables = openTables(await device.openDatabase({ schema, migrations }));
+  const tables = openTables(await device.openDatabase({ schema, migrations }, onUpgrading));
 
   let queue: Promise<unknown> = Promise.resolve();
   function inTurn<T>(work: () => Promise<T>): Promise<T> {
@@ -33,7 +33,7 @@ export async function openRepository(
     return result;
   }
 
-  /** A sweep that fails is made good by the next, and must not hide how the write itself went. */
+  const deleted = new Set<string>();
   const sweep = (): Promise<void> =>
     tables
       .select("films")
@@ -44,7 +44,7 @@ export async function openRepository(
     const open = await readOpenCase(tables, id);
     if (!open) return [];
     const changes = caseChanges(id, open, null);
-    const users = await tables.select("cases", Q.where("film_id", open.film.id));
+    const users = (await tables.select("cases")).filter((row) => row.film_id === open.film.id);
     if (users.length === 1 && open.film.id !== keptFilmId)
       changes.push({ table: "films", before: filmToRow(open.film) });
     return changes;
@@ -53,41 +53,41 @@ export async function openRepository(
   async function add({ cases, filmBytes, replaces }: Addition): Promise<void> {
     const { film } = cases[0]!;
     const changes = cases.flatMap((each) => caseChanges(each.id, null, { ...each, history: [] }));
-    const known = await tables.select("films", Q.where("id", film.id));
+    const known = await tables.select("films", { id: [film.id] });
     if (known.length === 0) changes.push({ table: "films", after: filmToRow(film) });
     if (replaces) changes.push(...(await removal(replaces, film.id)));
     if (filmBytes) await keepFilm(device.films, film, filmBytes);
     await tables.write(changes);
+    if (replaces) await forget(replaces);
   }
 
   async function remove(id: string): Promise<void> {
-    const changes = await removal(id);
-    await tables.write(changes).catch(async (error: unknown) => {
-      const takesFilm = changes.some(({ table }) => table === "films");
-      const [traced] = takesFilm ? await readCases(tables, [id]) : [];
-      if (!traced) throw error;
-      // Even deleting takes room, so in full storage the film must give up its own first.
-      return withoutFilm(device.films, traced.film, () => tables.write(changes));
-    });
-    await sweep();
+    await tables.write(await removal(id));
+    await forget(id);
   }
 
-  await sweep();
+  function forget(id: string): Promise<void> {
+    deleted.add(id);
+    return sweep();
+  }
 
   return {
     listCases: () => inTurn(async () => (await tables.select("cases")).map(summaryFromRow)),
     readCases: (ids) => inTurn(() => readCases(tables, ids)),
     openCase: (id) => inTurn(() => readOpenCase(tables, id)),
-    addCases: (addition) => inTurn(() => add(addition).finally(sweep)),
+    addCases: (addition) =>
+      inTurn(() =>
+        add(addition).catch((error: unknown) => sweep().then(() => Promise.reject(error))),
+      ),
     deleteCase: (id) => inTurn(() => remove(id)),
     saveCase: (edited, stored) =>
       inTurn(async () => {
-        const [row] = await tables.select("cases", Q.where("id", edited.id));
-        if (row) await tables.write(caseChanges(edited.id, stored, edited));
+        if (!deleted.has(edited.id)) await tables.write(caseChanges(edited.id, stored, edited));
       }),
 
     readFilm: (film) => device.films.read(film.filePath),
     showFilm: (film) => device.films.show(shownName(film)),
+    sweepFilms: () => inTurn(sweep),
 
     loadPreferences: async () => ({
       ...DEFAULT_PREFERENCES,

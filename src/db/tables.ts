@@ -1,7 +1,7 @@
-import { Database, type Q } from "@nozbe/watermelondb";
+import { Database, type DatabaseAdapter, Q } from "@nozbe/watermelondb";
 import type { BatchOperation } from "@nozbe/watermelondb/adapters/type";
 import { sanitizedRaw } from "@nozbe/watermelondb/RawRecord";
-import type { DatabaseConnection } from "../device";
+import type { RowAdapter } from "../device";
 import { CalibrationModel, type CalibrationRow } from "./model/calibration";
 import { CaseModel, type CaseRow } from "./model/case";
 import { FilmModel, type FilmRow } from "./model/film";
@@ -24,7 +24,11 @@ export interface RowChange {
 }
 
 export interface Tables {
-  select<Table extends keyof Rows>(table: Table, ...where: Q.Clause[]): Promise<Rows[Table][]>;
+  /** Every row, or those with one of these values in an indexed column. In no particular order. */
+  select<Table extends keyof Rows>(
+    table: Table,
+    among?: { id: string[] } | { case_id: string[] },
+  ): Promise<Rows[Table][]>;
   /** All or nothing, and on disk when it resolves. */
   write(changes: RowChange[]): Promise<void>;
   getSetting<T>(key: string): Promise<T | void>;
@@ -35,9 +39,9 @@ export interface Tables {
  * Reads and writes plain rows, never Model instances. WatermelonDB keeps every instance for good,
  * and leaves them changed after a batch has failed.
  */
-export function openTables({ adapter, commit }: DatabaseConnection): Tables {
+export function openTables(adapter: RowAdapter): Tables {
   const database = new Database({
-    adapter,
+    adapter: adapter as DatabaseAdapter,
     modelClasses: [CaseModel, FilmModel, LandmarkPointModel, CalibrationModel, HistoryEntryModel],
   });
 
@@ -45,30 +49,15 @@ export function openTables({ adapter, commit }: DatabaseConnection): Tables {
     if (!after) return ["destroyPermanently", table, before!.id];
     return [before ? "update" : "create", table, sanitizedRaw(after, database.get(table).schema)];
   }
-  const batch = (changes: RowChange[]): Promise<void> =>
-    database.adapter.batch(changes.map(operation));
-
   return {
-    select: (table, ...where) => database.get(table).query(where).unsafeFetchRaw(),
-
-    async write(changes) {
-      await batch(changes);
-      try {
-        await commit();
-      } catch (error) {
-        // In a browser the batch is already in memory, and would reach the disk with the next one.
-        await batch(
-          changes.map(({ table, before, after }) => ({ table, before: after, after: before })),
-        );
-        throw error;
-      }
+    select(table, among) {
+      const where = Object.entries(among ?? {}).map(([column, values]) =>
+        Q.where(column, Q.oneOf(values)),
+      );
+      return database.get(table).query(where).unsafeFetchRaw();
     },
-
+    write: (changes) => database.adapter.batch(changes.map(operation)),
     getSetting: (key) => database.localStorage.get(key),
-
-    async setSetting(key, value) {
-      await database.localStorage.set(key, value);
-      await commit();
-    },
+    setSetting: (key, value) => database.localStorage.set(key, value),
   };
 }

@@ -11,11 +11,11 @@ export interface DatabaseLayout {
   migrations: SchemaMigrations;
 }
 
-export interface DatabaseConnection {
-  adapter: DatabaseAdapter;
-  /** Resolves once every write so far is on disk, and rejects if one could not be stored. */
-  commit(): Promise<void>;
-}
+/** The part of a WatermelonDB adapter that plain rows need. A write ends once it is on disk. */
+export type RowAdapter = Pick<
+  DatabaseAdapter,
+  "schema" | "unsafeQueryRaw" | "batch" | "getLocal" | "setLocal"
+>;
 
 /** Film bytes by name. A film is stored whole or not at all. */
 export interface FilmStore {
@@ -57,8 +57,11 @@ export type KeyHandlers = Partial<Record<KeyCommand, (repeated: boolean) => void
 export interface Device {
   /** Resolves once this is the only running copy. Calls `onWaiting` if another is running now. */
   claimStorage(onWaiting: () => void): Promise<void>;
-  /** Rejects, and leaves the stored data alone, if the database will not open. */
-  openDatabase(layout: DatabaseLayout): Promise<DatabaseConnection>;
+  /**
+   * Rejects, and leaves the stored data alone, if the database will not open. Calls `onUpgrading`
+   * if it must first rewrite what an earlier version stored.
+   */
+  openDatabase(layout: DatabaseLayout, onUpgrading?: () => void): Promise<RowAdapter>;
   films: FilmStore;
   /** Calls the listener as the app goes to the background, while code can still run. */
   onBackground(listener: () => void): Unsubscribe;

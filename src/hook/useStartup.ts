@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 import type { Device } from "../device";
 import { causeOf } from "../redux/problems";
-import { type Running, start } from "../redux/start";
+import { type Delay, type Running, start } from "../redux/start";
 
 export type Startup =
   | { phase: "opening" }
-  | { phase: "waiting" }
+  | { phase: Delay }
   | { phase: "failed"; cause: string }
   | { phase: "running"; running: Running };
 
@@ -15,7 +15,7 @@ const started = new WeakMap<Device, Promise<Running>>();
 export function useStartup(device: Device): Startup {
   const [startup, setStartup] = useState<Startup>({ phase: "opening" });
   useEffect(() => {
-    const starting = started.get(device) ?? start(device, () => setStartup({ phase: "waiting" }));
+    const starting = started.get(device) ?? start(device, (phase) => setStartup({ phase }));
     started.set(device, starting);
     starting.then(
       (running) => setStartup({ phase: "running", running }),

@@ -9,11 +9,19 @@ export interface Running extends Services {
   saveNow(): Promise<void>;
 }
 
-export async function start(device: Device, onWaiting: () => void): Promise<Running> {
-  await device.claimStorage(onWaiting);
-  const repository = await openRepository(device);
+/** Why a start is taking a while. */
+export type Delay = "waiting" | "upgrading";
+
+export async function start(device: Device, onDelay: (delay: Delay) => void): Promise<Running> {
+  await device.claimStorage(() => onDelay("waiting"));
+  const repository = await openRepository(device, () => onDelay("upgrading"));
   const services = { device, repository };
-  const store = createStore(services, await repository.loadPreferences());
-  store.dispatch(casesListed(await repository.listCases()));
+  const [preferences, cases] = await Promise.all([
+    repository.loadPreferences(),
+    repository.listCases(),
+  ]);
+  const store = createStore(services, preferences);
+  store.dispatch(casesListed(cases));
+  void repository.sweepFilms();
   return { ...services, store, saveNow: startAutosave(store, services) };
 }

@@ -47,19 +47,56 @@ test("a case opens after a swipe that was cancelled", async ({ app }) => {
   await expect(app.button("Results")).toBeVisible();
 });
 
+async function seed({ page }, url, count) {
+  await page.goto(`${url}metadata.json`);
+  await page.evaluate(pageScript("library.ts", "library"));
+  await page.evaluate(`library.seed(${count}, "", { width: 1600, height: 2000 })`);
+}
+
 test("a long list goes on loading as it is scrolled, even with no idle time", async ({
   app,
   url,
 }) => {
-  await app.page.goto(`${url}metadata.json`);
-  await app.page.evaluate(pageScript("library.ts", "library"));
-  await app.page.evaluate(() => window.library.seed(60, "", { width: 1600, height: 2000 }));
+  await seed(app, url, 60);
   await app.page.addInitScript(() => (window.requestIdleCallback = () => 1));
   await app.visit(url);
   for (let number = 10; number <= 60; number += 10) {
     await app.card(`Case ${number}`).scrollIntoViewIfNeeded();
   }
   await expect(app.card("Case 60")).toBeInViewport();
+});
+
+test("the list reads no history or film bytes, and a case reads only its own", async ({
+  app,
+  url,
+}) => {
+  await seed(app, url, 5);
+  await app.page.addInitScript(() => {
+    window.rowsRead = {};
+    for (const { prototype } of [IDBObjectStore, IDBIndex]) {
+      for (const method of ["get", "getAll"]) {
+        const read = prototype[method];
+        prototype[method] = function (key) {
+          const { name } = this.objectStore ?? this;
+          const request = read.call(this, key);
+          request.addEventListener("success", () => {
+            window.rowsRead[name] =
+              (window.rowsRead[name] ?? 0) + [request.result ?? []].flat().length;
+          });
+          return request;
+        };
+      }
+    }
+  });
+  const rowsRead = () => app.page.evaluate("rowsRead");
+  await app.visit(url);
+  await expect.poll(rowsRead).toEqual({ local_storage: 0, cases: 5, films: 5 });
+  await app.openCase("Case 2");
+  expect(await rowsRead()).toMatchObject({
+    landmark_points: 24,
+    calibrations: 1,
+    history_entries: 60,
+  });
 });
 
 test("the backup notice is shown until it is acknowledged", async ({ app }) => {
@@ -129,7 +166,11 @@ test("films stand upright in all eight orientations", async ({ app }) => {
     await app.press("Back");
   }
   await app.newCase("JPEG", upload(withOrientation(PRACTICE.bytes, 6)));
-  expect((await app.disk()).films.at(-1)).toMatchObject({ width: 2000, height: 1600 });
+  const { films } = await app.disk();
+  expect(films.find(({ mime }) => mime === "image/jpeg")).toMatchObject({
+    width: 2000,
+    height: 1600,
+  });
 });
 
 test("a double tap does its work once, and its second half lands on nothing", async ({ app }) => {

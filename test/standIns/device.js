@@ -44,7 +44,7 @@ export function createTestDevice() {
     },
 
     claimStorage: async () => {},
-    openDatabase: async (layout) => (device.connection = await openSqlite(layout, path)),
+    openDatabase: async (layout) => (device.adapter = await openSqlite(layout, path)),
     films: {
       put: async (name, bytes) => void files.set(name, bytes),
       read: async (name) => files.get(name) ?? null,

@@ -2,6 +2,7 @@ import { anotherFilm, PRACTICE, sampleCase } from "../../dev/driver/samples";
 import { placeLandmark, removeLandmark, undo } from "../../src/ceph/history";
 import { openRepository } from "../../src/db";
 import { examineFilm } from "../../src/device/examineFilm";
+import { start } from "../../src/redux/start";
 import { createTestDevice } from "../standIns/device";
 import { withOrientation } from "../support/images";
 
@@ -79,10 +80,7 @@ test.each([
 test("a database that really has no room stores the edit once it has", async () => {
   const limit = (pages) =>
     new Promise((done) =>
-      device.connection.adapter.unsafeExecute(
-        { sqls: [[`pragma max_page_count = ${pages}`, []]] },
-        done,
-      ),
+      device.adapter.unsafeExecute({ sqls: [[`pragma max_page_count = ${pages}`, []]] }, done),
     );
   const stored = await repository.openCase("a");
   const edited = withMoves(stored, 300);
@@ -96,7 +94,7 @@ test("a database that really has no room stores the edit once it has", async () 
 
 test("a film that no case names is swept away at the next start", async () => {
   device.files.set("left-by-a-kill.jpg", PRACTICE.bytes);
-  await openRepository(device);
+  await (await start(device)).repository.listCases();
   expect([...device.files.keys()]).toEqual([sampleCase().film.filePath]);
 });
 

@@ -1,7 +1,7 @@
 import { Q, type AppSchema } from "@nozbe/watermelondb";
 import SQLiteAdapter from "@nozbe/watermelondb/adapters/sqlite";
 import type { ResultCallback } from "@nozbe/watermelondb/utils/fp/Result";
-import type { DatabaseConnection, DatabaseLayout } from "..";
+import type { DatabaseLayout, RowAdapter } from "..";
 
 /** The first column of each row. */
 function select(adapter: SQLiteAdapter, sql: string): Promise<unknown[]> {
@@ -46,10 +46,7 @@ class KeepingAdapter extends SQLiteAdapter {
   }
 }
 
-export async function openSqlite(
-  layout: DatabaseLayout,
-  dbName: string,
-): Promise<DatabaseConnection> {
+export async function openSqlite(layout: DatabaseLayout, dbName: string): Promise<RowAdapter> {
   const adapter = new KeepingAdapter({ ...layout, dbName, jsi: false });
   await adapter.initializingPromise;
 
@@ -57,6 +54,5 @@ export async function openSqlite(
   const [verdict] = await select(adapter, "pragma quick_check(1)");
   if (verdict !== "ok") throw new Error("The database is damaged.");
 
-  // A batch resolves only after its transaction has committed.
-  return { adapter, commit: () => Promise.resolve() };
+  return adapter;
 }

@@ -1,11 +1,16 @@
 import type { FC } from "react";
 import type { FallbackProps } from "react-error-boundary";
+import { ActivityIndicator } from "react-native";
+import { palette } from "../../assets/colors";
 import { AppText } from "../../components/appText";
 import { Button } from "../../components/button";
 import { EmptyState } from "../../components/emptyState";
 import { Screen } from "../../components/screen";
+import { ScreenHeader } from "../../components/screenHeader";
 import type { Startup } from "../../hook/useStartup";
 import { causeOf } from "../../redux/problems";
+
+const SPINNER = <ActivityIndicator aria-label="Loading" size="large" color={palette.green} />;
 
 export const StartupScreen: FC<{ startup: Startup }> = ({ startup }) => (
   <Screen>
@@ -19,6 +24,12 @@ export const StartupScreen: FC<{ startup: Startup }> = ({ startup }) => (
           {startup.cause}
         </AppText>
       </EmptyState>
+    ) : startup.phase === "upgrading" ? (
+      <EmptyState
+        picture={SPINNER}
+        title="Updating your cases"
+        message="This happens once, and with thousands of cases can take a minute. Closing Acetate meanwhile loses nothing."
+      />
     ) : (
       <EmptyState
         icon="browsers-outline"
@@ -26,6 +37,13 @@ export const StartupScreen: FC<{ startup: Startup }> = ({ startup }) => (
         message="Close the other tab or window, and this one will take over."
       />
     )}
+  </Screen>
+);
+
+export const LoadingScreen: FC = () => (
+  <Screen>
+    <ScreenHeader title="Opening" />
+    {SPINNER}
   </Screen>
 );
 
