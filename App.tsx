@@ -4,7 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { type FC, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { palette } from "./src/assets/colors";
@@ -33,30 +33,28 @@ export const App: FC<AppProps> = ({ device, linking }) => {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={styles.app}>
-      <SafeAreaProvider>
-        <StatusBar style="light" />
-        {startup.phase === "running" ? (
-          <ServicesContext value={startup.running}>
-            <Provider store={startup.running.store}>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
-                <OverlayHost>
-                  <AppBanner />
-                  {/* Its own provider, so that a screen under the banner is not inset twice. */}
-                  <SafeAreaProvider>
-                    <Router linking={linking} />
-                  </SafeAreaProvider>
-                  <ProblemDialog />
-                </OverlayHost>
-              </ErrorBoundary>
-            </Provider>
-          </ServicesContext>
-        ) : (
-          <StartupScreen startup={startup} />
-        )}
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider style={styles.app}>
+      <StatusBar style="light" />
+      {startup.phase === "running" ? (
+        <ServicesContext value={startup.running}>
+          <Provider store={startup.running.store}>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <OverlayHost>
+                <AppBanner />
+                {/* Its own provider, so that a screen under the banner is not inset twice. */}
+                <SafeAreaProvider>
+                  <Router linking={linking} />
+                </SafeAreaProvider>
+                <ProblemDialog />
+              </OverlayHost>
+            </ErrorBoundary>
+          </Provider>
+        </ServicesContext>
+      ) : (
+        <StartupScreen startup={startup} />
+      )}
+    </SafeAreaProvider>
   );
 };
 
-const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: palette.screen } });
+const styles = StyleSheet.create({ app: { backgroundColor: palette.screen } });

@@ -2,26 +2,14 @@ import { DarkTheme, type LinkingOptions, NavigationContainer } from "@react-navi
 import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
 import type { FC } from "react";
 import { palette } from "../assets/colors";
-import { CalibrationScreen } from "../view/calibration";
 import { CaseListScreen } from "../view/caseList";
-import { CompareScreen } from "../view/compare";
 import { GlossaryScreen } from "../view/glossary";
-import { MeasurementScreen } from "../view/measurement";
-import { MoreAnalysesScreen } from "../view/moreAnalyses";
 import { NewCaseScreen } from "../view/newCase";
-import { ResultsScreen } from "../view/results";
-import { TracingScreen } from "../view/tracing";
+import { LoadingScreen } from "../view/startup";
 import type { Routes } from "./routes";
-import { withCase } from "./withCase";
+import { useCaseScreens } from "./useCaseScreens";
 
 const Stack = createStackNavigator<Routes>();
-
-const Tracing = withCase(TracingScreen);
-const Calibration = withCase(CalibrationScreen);
-const Results = withCase(ResultsScreen);
-const MoreAnalyses = withCase(MoreAnalysesScreen);
-const Measurement = withCase(MeasurementScreen);
-const Compare = withCase(CompareScreen);
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.screen } };
 /** In a browser, lists scroll only inside a card that is held to the window's height. */
@@ -34,18 +22,37 @@ export interface RouterProps {
   linking?: LinkingOptions<Routes>;
 }
 
-export const Router: FC<RouterProps> = ({ linking }) => (
-  <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-    <Stack.Navigator screenOptions={everyScreen}>
-      <Stack.Screen name="Cases" component={CaseListScreen} />
-      <Stack.Screen name="NewCase" component={NewCaseScreen} />
-      <Stack.Screen name="Tracing" component={Tracing} options={withFilm} />
-      <Stack.Screen name="Calibration" component={Calibration} options={withFilm} />
-      <Stack.Screen name="Results" component={Results} />
-      <Stack.Screen name="MoreAnalyses" component={MoreAnalyses} />
-      <Stack.Screen name="Measurement" component={Measurement} options={withFilm} />
-      <Stack.Screen name="Compare" component={Compare} options={withFilm} />
-      <Stack.Screen name="Glossary" component={GlossaryScreen} options={asSheet} />
-    </Stack.Navigator>
-  </NavigationContainer>
-);
+export const Router: FC<RouterProps> = ({ linking }) => {
+  const screens = useCaseScreens();
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={everyScreen}>
+        <Stack.Screen name="Cases" component={CaseListScreen} />
+        <Stack.Screen name="NewCase" component={NewCaseScreen} />
+        <Stack.Screen
+          name="Tracing"
+          component={screens?.Tracing ?? LoadingScreen}
+          options={withFilm}
+        />
+        <Stack.Screen
+          name="Calibration"
+          component={screens?.Calibration ?? LoadingScreen}
+          options={withFilm}
+        />
+        <Stack.Screen name="Results" component={screens?.Results ?? LoadingScreen} />
+        <Stack.Screen name="MoreAnalyses" component={screens?.MoreAnalyses ?? LoadingScreen} />
+        <Stack.Screen
+          name="Measurement"
+          component={screens?.Measurement ?? LoadingScreen}
+          options={withFilm}
+        />
+        <Stack.Screen
+          name="Compare"
+          component={screens?.Compare ?? LoadingScreen}
+          options={withFilm}
+        />
+        <Stack.Screen name="Glossary" component={GlossaryScreen} options={asSheet} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,5 +1,6 @@
 import type { FC, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { metrics } from "../../assets/metrics";
 import { useSideBySide } from "../../hook/useSideBySide";
 import { TouchWatch } from "../filmCanvas/touchWatch";
@@ -21,7 +22,7 @@ export const FilmScreen: FC<FilmScreenProps> = ({ header, film, panelStyle, chil
       <TouchWatch>
         {!beside && header}
         <View style={[styles.fill, beside && styles.row]}>
-          <View style={styles.film}>{film}</View>
+          <GestureHandlerRootView style={styles.film}>{film}</GestureHandlerRootView>
           <View style={beside ? styles.beside : [styles.under, panelStyle]}>
             {beside && header}
             {children}

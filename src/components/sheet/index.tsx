@@ -1,6 +1,5 @@
-import { type FC, type ReactNode, useEffect } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { type FC, type ReactNode, useEffect, useState } from "react";
+import { Animated, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
@@ -23,9 +22,12 @@ interface SheetProps {
 
 const Panel: FC<SheetProps> = ({ title, onClose, tall, clear, children }) => {
   const aside = useSideBySide() && clear;
-  const drop = useSharedValue(RISE);
-  useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop]);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const [drop] = useState(() => new Animated.Value(RISE));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== "web";
+    Animated.timing(drop, { toValue: 0, duration: 160, useNativeDriver }).start();
+  }, [drop]);
+  const rising = { transform: [{ translateY: drop }] };
   return (
     <SafeAreaView edges={["top", "left", "right"]} style={styles.foot}>
       <Animated.View style={[styles.panel, tall && styles.tall, aside && styles.aside, rising]}>
