@@ -6,7 +6,12 @@ import { LAYOUT_VERSION, upgrade } from "./upgrade";
 export const openIndexedDb: Device["openDatabase"] = ({ schema }, onUpgrading) =>
   new Promise((resolve, reject) => {
     const opening = indexedDB.open("acetate", LAYOUT_VERSION);
-    opening.onsuccess = () => resolve(createAdapter(opening.result, schema));
+    opening.onsuccess = () => {
+      const database = opening.result;
+      // A page that the browser keeps for its Back button must not hold up a later version.
+      database.onversionchange = () => database.close();
+      resolve(createAdapter(database, schema));
+    };
     opening.onerror = () => reject(opening.error);
     opening.onupgradeneeded = ({ oldVersion }) => {
       if (oldVersion > 0) onUpgrading?.();
