@@ -50,7 +50,10 @@ test("a case opens after a swipe that was cancelled", async ({ app }) => {
 async function seed({ page }, url, count) {
   await page.goto(`${url}metadata.json`);
   await page.evaluate(pageScript("library.ts", "library"));
-  await page.evaluate(`library.seed(${count}, "", { width: 1600, height: 2000 })`);
+  await page.evaluate(
+    (job) => window.library.seed(...job),
+    [count, PRACTICE.bytes.toString("base64"), { width: 1600, height: 2000 }],
+  );
 }
 
 test("a long list goes on loading as it is scrolled, even with no idle time", async ({
@@ -63,6 +66,31 @@ test("a long list goes on loading as it is scrolled, even with no idle time", as
   for (let number = 10; number <= 60; number += 10) {
     await app.card(`Case ${number}`).scrollIntoViewIfNeeded();
   }
+  await expect(app.card("Case 60")).toBeInViewport();
+});
+
+test("a case that is opened as the list scrolls leaves no blank patch in it", async ({
+  app,
+  url,
+}) => {
+  await seed(app, url, 80);
+  await app.visit(url);
+  await app.openCase("Case 1");
+  await app.press("Back");
+  for (let number = 10; number <= 60; number += 10) {
+    await app.card(`Case ${number}`).scrollIntoViewIfNeeded();
+  }
+  await app.card("Case 60").evaluate(async (card) => {
+    const list = [...document.querySelectorAll("div")].find(({ scrollTop }) => scrollTop > 0);
+    card.click();
+    while (card.checkVisibility()) {
+      list.scrollTop += 2;
+      await new Promise(requestAnimationFrame);
+    }
+  });
+  await app.page.waitForTimeout(400);
+  await app.press("Back");
+  await app.page.waitForTimeout(400);
   await expect(app.card("Case 60")).toBeInViewport();
 });
 

@@ -19,9 +19,9 @@ export interface CaseCardProps {
 export const CaseCard = memo<CaseCardProps>(function CaseCard({ summary, onOpen, onRequest }) {
   const ask = (wish: CaseRequest["wish"]): void => onRequest({ wish, summary });
   return (
-    <SwipeToDelete onSwiped={() => ask("delete")}>
+    <SwipeToDelete onSwiped={() => ask("delete")} style={styles.card}>
       {(swiping) => (
-        <View style={styles.card}>
+        <>
           <Tappable
             aria-label={`${summary.label}, ${summaryText(summary)}`}
             style={styles.main}
@@ -50,7 +50,7 @@ export const CaseCard = memo<CaseCardProps>(function CaseCard({ summary, onOpen,
             color={palette.textSoft}
             onPress={() => ask("menu")}
           />
-        </View>
+        </>
       )}
     </SwipeToDelete>
   );
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     paddingRight: 4,
+    borderRadius: metrics.radius,
     backgroundColor: palette.card,
   },
   main: { flex: 1, gap: 6, paddingVertical: 14, paddingLeft: metrics.gutter, paddingRight: 4 },

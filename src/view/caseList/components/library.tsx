@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { metrics } from "../../../assets/metrics";
 import { type CaseSummary, searchCases } from "../../../ceph/case";
 import { EmptyState } from "../../../components/emptyState";
@@ -7,7 +7,8 @@ import { SearchField } from "../../../components/field";
 import { Notice } from "../../../components/notice";
 import { useAppDispatch, useAppSelector } from "../../../hook";
 import { preferencesChanged } from "../../../redux/preferencesSlice";
-import { CaseCard, type CaseCardProps } from "./caseCard";
+import { CardList } from "./cardList";
+import type { CaseCardProps } from "./caseCard";
 
 interface LibraryProps extends Omit<CaseCardProps, "summary"> {
   cases: CaseSummary[];
@@ -48,16 +49,7 @@ export const Library = memo<LibraryProps>(function Library({ cases, ...handlers 
           message="Try another part of the label."
         />
       ) : (
-        <FlatList
-          data={found}
-          renderItem={({ item }) => <CaseCard summary={item} {...handlers} />}
-          ListHeaderComponent={noticeSeen ? null : backupNotice}
-          contentContainerStyle={styles.list}
-          keyboardShouldPersistTaps="handled"
-          initialNumToRender={8}
-          maxToRenderPerBatch={4}
-          windowSize={5}
-        />
+        <CardList cases={found} header={noticeSeen ? null : backupNotice} {...handlers} />
       )}
     </>
   );
@@ -65,6 +57,5 @@ export const Library = memo<LibraryProps>(function Library({ cases, ...handlers 
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: metrics.gutter, paddingTop: 6, paddingBottom: metrics.gap },
-  list: { paddingHorizontal: metrics.gutter },
   notice: { marginBottom: metrics.gap },
 });

@@ -1,5 +1,5 @@
 import { type FC, type ReactNode, useState } from "react";
-import { Animated, PanResponder, Platform, StyleSheet, View } from "react-native";
+import { Animated, PanResponder, Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { palette } from "../../../assets/colors";
 import { metrics } from "../../../assets/metrics";
@@ -11,12 +11,13 @@ const SLOP = 10;
 
 interface SwipeToDeleteProps {
   onSwiped(): void;
+  style: ViewStyle;
   /** Is told of a swipe, because with a mouse the end of one is also a click. */
   children(swiping: boolean): ReactNode;
 }
 
 /** Gesture Handler's Swipeable costs more to mount than the rest of a row, which slows the start and scrolling. */
-export const SwipeToDelete: FC<SwipeToDeleteProps> = ({ onSwiped, children }) => {
+export const SwipeToDelete: FC<SwipeToDeleteProps> = ({ onSwiped, style, children }) => {
   const [swiping, setSwiping] = useState(false);
   const [shift] = useState(() => new Animated.Value(0));
   const end = useLatestCallback((farEnough: boolean) => {
@@ -38,13 +39,15 @@ export const SwipeToDelete: FC<SwipeToDeleteProps> = ({ onSwiped, children }) =>
     }),
   );
   return (
-    <View style={styles.slot} {...panHandlers}>
+    <View style={[styles.slot, swiping && styles.clipped]} {...panHandlers}>
       {swiping && (
         <View style={styles.bin}>
           <Icon name="trash-outline" />
         </View>
       )}
-      <Animated.View style={{ transform: [{ translateX: shift }] }}>
+      <Animated.View
+        style={[style, swiping && [styles.square, { transform: [{ translateX: shift }] }]]}
+      >
         {children(swiping)}
       </Animated.View>
     </View>
@@ -52,12 +55,9 @@ export const SwipeToDelete: FC<SwipeToDeleteProps> = ({ onSwiped, children }) =>
 };
 
 const styles = StyleSheet.create({
-  slot: {
-    marginBottom: metrics.gap,
-    borderRadius: metrics.radius,
-    overflow: "hidden",
-    userSelect: "none",
-  },
+  slot: { marginBottom: metrics.gap, userSelect: "none" },
+  clipped: { borderRadius: metrics.radius, overflow: "hidden" },
+  square: { borderRadius: 0 },
   bin: {
     position: "absolute",
     top: 0,
