@@ -32,7 +32,7 @@ execFileSync(
 
 const files = readdirSync("dist", { recursive: true, encoding: "utf8" });
 for (const file of files)
-  if (/(index|caseScreens)-\w+\.js$/.test(file)) addCompileHint(`dist/${file}`);
+  if (/(index|laterScreens)-\w+\.js$/.test(file)) addCompileHint(`dist/${file}`);
 
 const fonts = files.filter((file) => file.endsWith(".ttf"));
 const tags = [

@@ -3,7 +3,6 @@ import { writeCaseFile } from "../ceph/caseFile/write";
 import { csvHeader, csvRows } from "../ceph/csv";
 import { fileStem } from "../ceph/fileName";
 import { Refusal } from "../ceph/refusal";
-import { type ReportExtras, reportHtml } from "../ceph/report";
 import type { Device, OutgoingFile } from "../device";
 import { reported } from "./problems";
 import type { Thunk } from "./store";
@@ -71,12 +70,6 @@ export const saveLibraryCsv = (
   destination: Destination,
   onProgress: (done: number) => void,
 ): Saving => saveCsv("Acetate cases", everyRow(onProgress), destination);
-
-export const sendReport = (traced: Case, extras: ReportExtras): Thunk<Promise<unknown>> =>
-  reported("The report can't be made", async (_dispatch, _getState, { device, repository }) => {
-    const html = reportHtml(traced, await repository.readFilm(traced.film), extras);
-    await device.sendReport(fileStem(traced.label), html);
-  });
 
 /** False where there is no share sheet. */
 export const shareText = (title: string, text: string): Thunk<Promise<boolean | null>> =>

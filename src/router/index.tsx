@@ -3,13 +3,19 @@ import { createStackNavigator, type StackNavigationOptions } from "@react-naviga
 import type { FC } from "react";
 import { palette } from "../assets/colors";
 import { CaseListScreen } from "../view/caseList";
-import { GlossaryScreen } from "../view/glossary";
-import { NewCaseScreen } from "../view/newCase";
-import { LoadingScreen } from "../view/startup";
+import { later, LaterLoader } from "./later";
 import type { Routes } from "./routes";
-import { useCaseScreens } from "./useCaseScreens";
 
 const Stack = createStackNavigator<Routes>();
+
+const NewCase = later("NewCase");
+const Tracing = later("Tracing");
+const Calibration = later("Calibration");
+const Results = later("Results");
+const MoreAnalyses = later("MoreAnalyses");
+const Measurement = later("Measurement");
+const Compare = later("Compare");
+const Glossary = later("Glossary");
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.screen } };
 /** In a browser, lists scroll only inside a card that is held to the window's height. */
@@ -22,37 +28,20 @@ export interface RouterProps {
   linking?: LinkingOptions<Routes>;
 }
 
-export const Router: FC<RouterProps> = ({ linking }) => {
-  const screens = useCaseScreens();
-  return (
+export const Router: FC<RouterProps> = ({ linking }) => (
+  <LaterLoader>
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={everyScreen}>
         <Stack.Screen name="Cases" component={CaseListScreen} />
-        <Stack.Screen name="NewCase" component={NewCaseScreen} />
-        <Stack.Screen
-          name="Tracing"
-          component={screens?.Tracing ?? LoadingScreen}
-          options={withFilm}
-        />
-        <Stack.Screen
-          name="Calibration"
-          component={screens?.Calibration ?? LoadingScreen}
-          options={withFilm}
-        />
-        <Stack.Screen name="Results" component={screens?.Results ?? LoadingScreen} />
-        <Stack.Screen name="MoreAnalyses" component={screens?.MoreAnalyses ?? LoadingScreen} />
-        <Stack.Screen
-          name="Measurement"
-          component={screens?.Measurement ?? LoadingScreen}
-          options={withFilm}
-        />
-        <Stack.Screen
-          name="Compare"
-          component={screens?.Compare ?? LoadingScreen}
-          options={withFilm}
-        />
-        <Stack.Screen name="Glossary" component={GlossaryScreen} options={asSheet} />
+        <Stack.Screen name="NewCase" component={NewCase} />
+        <Stack.Screen name="Tracing" component={Tracing} options={withFilm} />
+        <Stack.Screen name="Calibration" component={Calibration} options={withFilm} />
+        <Stack.Screen name="Results" component={Results} />
+        <Stack.Screen name="MoreAnalyses" component={MoreAnalyses} />
+        <Stack.Screen name="Measurement" component={Measurement} options={withFilm} />
+        <Stack.Screen name="Compare" component={Compare} options={withFilm} />
+        <Stack.Screen name="Glossary" component={Glossary} options={asSheet} />
       </Stack.Navigator>
     </NavigationContainer>
-  );
-};
+  </LaterLoader>
+);

@@ -15,6 +15,9 @@ export type Routes = {
   Glossary: { landmark: LandmarkCode } | undefined;
 };
 
+/** Every screen but the first. */
+export type LaterRoute = Exclude<keyof Routes, "Cases">;
+
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
 
 /** A screen that works on the active case. */

@@ -2,7 +2,7 @@ import { appendFileSync, cpSync } from "node:fs";
 import { join } from "node:path";
 import { Driver } from "../../dev/driver";
 import { Installation } from "../../dev/driver/installation";
-import { PRACTICE } from "../../dev/driver/samples";
+import { PRACTICE, sampleFile } from "../../dev/driver/samples";
 import { serve } from "../../dev/web/serve";
 import { writeServiceWorker } from "../../dev/web/serviceWorker";
 import { firstOf, HEAD } from "../support/heads";
@@ -89,4 +89,34 @@ test("a new version waits to be asked, and loses no work", async ({ context }, i
   await expect(app.page.locator("meta[name=newer]")).toHaveCount(1);
   await expect(app.card("Under way")).toContainText("3/24");
   server.stop();
+});
+
+test.describe("on a first visit", () => {
+  test.use({ serviceWorkers: "block" });
+
+  test("a case that is opened before its screens have loaded shows once they have", async ({
+    page,
+    url,
+  }) => {
+    const app = await Driver.attach(page);
+    const held = new Promise((hold) => page.route(/laterScreens/, hold));
+    await page.goto(url, { waitUntil: "commit" });
+    await app.pick("Open case file", sampleFile());
+    await expect(app.role("progressbar", "Loading")).toBeVisible();
+    await (await held).continue();
+    await expect(app.text("24/24 · Calibrated")).toBeVisible();
+  });
+
+  test("screens that fail to load are reported, and load when tried again", async ({
+    page,
+    url,
+  }) => {
+    const app = await Driver.attach(page);
+    await page.route(/laterScreens/, (route) => route.abort(), { times: 1 });
+    await app.visit(url);
+    await app.press("New case");
+    await expect(app.text("Acetate has not finished loading")).toBeVisible();
+    await app.press("Try again", "Use practice film");
+    await expect(app.part("film")).toBeVisible();
+  });
 });

@@ -12,6 +12,12 @@ import { causeOf } from "../../redux/problems";
 
 const SPINNER = <ActivityIndicator aria-label="Loading" size="large" color={palette.green} />;
 
+const Cause: FC<{ text: string }> = ({ text }) => (
+  <AppText variant="caption" centred selectable>
+    {text}
+  </AppText>
+);
+
 export const StartupScreen: FC<{ startup: Startup }> = ({ startup }) => (
   <Screen>
     {startup.phase === "failed" ? (
@@ -20,9 +26,7 @@ export const StartupScreen: FC<{ startup: Startup }> = ({ startup }) => (
         title="Your cases can't be opened"
         message="Nothing has been changed or deleted. Check that this device has free space and lets Acetate store data, then open Acetate again."
       >
-        <AppText variant="caption" centred selectable>
-          {startup.cause}
-        </AppText>
+        <Cause text={startup.cause} />
       </EmptyState>
     ) : startup.phase === "upgrading" ? (
       <EmptyState
@@ -40,10 +44,25 @@ export const StartupScreen: FC<{ startup: Startup }> = ({ startup }) => (
   </Screen>
 );
 
-export const LoadingScreen: FC = () => (
+export interface LoadingScreenProps {
+  failure?: { cause: string; retry(): Promise<void> };
+}
+
+export const LoadingScreen: FC<LoadingScreenProps> = ({ failure }) => (
   <Screen>
-    <ScreenHeader title="Opening" />
-    {SPINNER}
+    <ScreenHeader title="Acetate" />
+    {failure ? (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Acetate has not finished loading"
+        message="It needs a connection on its first visit, and none after that. Your cases are safe."
+      >
+        <Button title="Try again" onPress={failure.retry} />
+        <Cause text={failure.cause} />
+      </EmptyState>
+    ) : (
+      <EmptyState picture={SPINNER} title="Loading" message="This screen will open in a moment." />
+    )}
   </Screen>
 );
 
@@ -55,9 +74,7 @@ export const CrashScreen: FC<FallbackProps> = ({ error, resetErrorBoundary }) =>
       message="Your cases and your latest edits are safe."
     >
       <Button title="Back to cases" onPress={() => resetErrorBoundary()} />
-      <AppText variant="caption" centred selectable>
-        {causeOf(error)}
-      </AppText>
+      <Cause text={causeOf(error)} />
     </EmptyState>
   </Screen>
 );

@@ -25,7 +25,7 @@ import { Segments } from "../../../components/segments";
 import { ShareRow } from "../../../components/shareRow";
 import { Sheet } from "../../../components/sheet";
 import { useAppDispatch } from "../../../hook";
-import { sendReport } from "../../../redux/exporting";
+import { sendReport } from "../../../redux/reporting";
 import { pictureOf } from "../picture";
 import { Legend } from "./legend";
 import { DifferenceRow, OffsetRow } from "./rows";

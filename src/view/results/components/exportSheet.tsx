@@ -7,7 +7,8 @@ import { SaveRow } from "../../../components/saveRow";
 import { ShareRow } from "../../../components/shareRow";
 import { Sheet } from "../../../components/sheet";
 import { useAppDispatch } from "../../../hook";
-import { saveCaseCsv, saveCaseFile, sendReport } from "../../../redux/exporting";
+import { saveCaseCsv, saveCaseFile } from "../../../redux/exporting";
+import { sendReport } from "../../../redux/reporting";
 
 interface ExportSheetProps {
   traced: Case;
