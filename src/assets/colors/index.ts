@@ -26,3 +26,5 @@ export const palette = {
   orange: "#FFA500",
   red: "#B93636",
 } as const;
+
+export type Color = (typeof palette)[keyof typeof palette];

@@ -1,11 +1,11 @@
 import type { FC } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { palette } from "../../assets/colors";
+import { type Color, palette } from "../../assets/colors";
 import { typeface } from "../../assets/fonts";
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
-  color?: string;
+  color?: Color;
   centred?: boolean;
   /** Figures of equal width, so that readings line up. */
   figures?: boolean;
@@ -23,7 +23,7 @@ export const AppText: FC<AppTextProps> = ({
     maxFontSizeMultiplier={2}
     style={[
       variants[variant],
-      color ? { color } : null,
+      color && inks[color],
       centred && styles.centred,
       figures && styles.figures,
       style,
@@ -41,6 +41,11 @@ const variants = StyleSheet.create({
   label: { fontFamily: typeface.medium, fontSize: 13, color: palette.text },
   caption: { fontFamily: typeface.regular, fontSize: 12, color: palette.textMuted },
 });
+
+/** In a browser a registered style is a cached class, and any other is compiled at each render. */
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.values(palette).map((color) => [color, { color }])),
+);
 
 const styles = StyleSheet.create({
   centred: { textAlign: "center" },

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { palette } from "../../assets/colors";
+import { type Color, palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
 import { AppText } from "../appText";
 import { Icon, type IconName } from "../icon";
@@ -9,7 +9,7 @@ import { Tappable, type TappableProps } from "../tappable";
 interface BarButtonProps extends Pick<TappableProps, "onPress" | "style"> {
   title: string;
   icon: IconName;
-  color?: string;
+  color?: Color;
 }
 
 /** An icon over its name, for a toolbar. */

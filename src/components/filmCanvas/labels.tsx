@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { palette } from "../../assets/colors";
+import { type Color, palette } from "../../assets/colors";
 import type { Box, Point, Size } from "../../ceph/geometry";
 import { layOutLabels } from "../../ceph/labelLayout";
 import { toScreen, type ViewTransform } from "../../ceph/viewport";
@@ -11,7 +11,7 @@ import type { Motion } from "./controller";
 export interface Label {
   text: string;
   at: Point;
-  color?: string;
+  color?: Color;
   /** Left out where markers crowd together. */
   optional?: boolean;
   /** A value, set on a dark ground. */

@@ -16,6 +16,7 @@ import { pointsAlong } from "../../ceph/figure";
 import type { Box, Size } from "../../ceph/geometry";
 import { sameView, type Stage, type ViewTransform } from "../../ceph/viewport";
 import { useServices } from "../../hook";
+import { useIsDrawn } from "../../hook/useIsDrawn";
 import type { Editing } from "./controller";
 import type { Layer } from "./figureLayer";
 import { Figures } from "./figures";
@@ -73,6 +74,7 @@ export function Surface<Key extends string>({
     frame,
     editing,
   );
+  const drawn = useIsDrawn();
   const gesture = useMemo(() => touchGesture(controller.touch), [controller]);
   const fit = useLatestCallback(() => controller.glideTo(home));
   const keepClear = useMemo(
@@ -136,7 +138,7 @@ export function Surface<Key extends string>({
       <ToolPill atHome={sameView(resting, home)} onFit={fit}>
         {tools}
       </ToolPill>
-      {editing && <Loupe film={film} uri={uri} caption={editing.parked} motion={motion} />}
+      {editing && drawn && <Loupe film={film} uri={uri} caption={editing.parked} motion={motion} />}
     </>
   );
 }

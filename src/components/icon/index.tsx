@@ -1,13 +1,13 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo } from "react";
-import { palette } from "../../assets/colors";
+import { type Color, palette } from "../../assets/colors";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
   name: IconName;
   size?: number;
-  color?: string;
+  color?: Color;
 }
 
 /** Decoration only: whatever holds an icon carries the accessible name. */

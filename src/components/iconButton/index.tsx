@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { palette } from "../../assets/colors";
+import { type Color, palette } from "../../assets/colors";
 import { metrics } from "../../assets/metrics";
 import { Icon, type IconName } from "../icon";
 import { Tappable, type TappableProps } from "../tappable";
@@ -9,7 +9,7 @@ interface IconButtonProps extends Omit<TappableProps, "children"> {
   label: string;
   icon: IconName;
   look?: "bare" | "outlined" | "filled";
-  color?: string;
+  color?: Color;
   size?: number;
 }
 

@@ -1,18 +1,29 @@
 import { type FC, useRef, useState } from "react";
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { metrics } from "../../assets/metrics";
 import { searchGlossary } from "../../ceph/glossary";
 import type { LandmarkCode } from "../../ceph/landmarks";
 import { EmptyState } from "../../components/emptyState";
 import { SearchField } from "../../components/field";
 import { Sheet } from "../../components/sheet";
+import { useIsDrawn } from "../../hook/useIsDrawn";
 import type { ScreenProps } from "../../router/routes";
-import { Entry } from "./components/entry";
+import { Entry, LEAST_HEIGHT } from "./components/entry";
 
 const Entries: FC<{ openAt: LandmarkCode | undefined }> = ({ openAt }) => {
   const [query, setQuery] = useState("");
   const scroller = useRef<ScrollView>(null);
   const found = searchGlossary(query);
+  const inSight = Math.ceil(useWindowDimensions().height / LEAST_HEIGHT);
+  const shown = useIsDrawn()
+    ? found
+    : found.slice(0, (openAt ? found.indexOf(openAt) : 0) + inSight);
   const scrollTo = (y: number): void => scroller.current?.scrollTo({ y, animated: false });
 
   function search(text: string): void {
@@ -40,7 +51,7 @@ const Entries: FC<{ openAt: LandmarkCode | undefined }> = ({ openAt }) => {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         >
-          {found.map((code) => (
+          {shown.map((code) => (
             <View key={code} onLayout={code === openAt ? reveal : undefined}>
               <Entry code={code} current={code === openAt} />
             </View>

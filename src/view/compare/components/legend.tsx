@@ -1,12 +1,13 @@
 import type { FC } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Comparison } from "../../../ceph/compare/comparison";
+import type { Color } from "../../../assets/colors";
 import { AppText } from "../../../components/appText";
 import { Icon, type IconName } from "../../../components/icon";
 import { Link } from "../../../components/link";
 import { INKS } from "../picture";
 
-const Key: FC<{ icon: IconName; color: string; text: string }> = ({ icon, color, text }) => (
+const Key: FC<{ icon: IconName; color: Color; text: string }> = ({ icon, color, text }) => (
   <View style={styles.row}>
     <Icon name={icon} size={11} color={color} />
     <AppText variant="note" numberOfLines={2} style={styles.fill}>

@@ -11,6 +11,8 @@ import { AppText } from "../../../components/appText";
 
 const SKULL: number = require("../../../assets/images/skull.jpg");
 const WINDOW = 116;
+/** Of an entry: its picture, and two lines of text with their margins. */
+export const LEAST_HEIGHT = WINDOW + 70;
 const RING = 12;
 /** Points to a pixel of the drawing: the window holds about 65 mm of it. */
 const SCALE = 0.2;

@@ -1,26 +1,24 @@
-import { memo, useEffect, useRef } from "react";
+import { type FC, memo, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { palette } from "../../../assets/colors";
 import { metrics } from "../../../assets/metrics";
-import type { Case } from "../../../ceph/case";
 import { GLOSSARY } from "../../../ceph/glossary";
 import { LANDMARK_CODES, type LandmarkCode } from "../../../ceph/landmarks";
 import { AppText } from "../../../components/appText";
 import { Icon } from "../../../components/icon";
 import { Tappable } from "../../../components/tappable";
+import { useIsDrawn } from "../../../hook/useIsDrawn";
 import { useLandmarksToCheck } from "../../../hook/useLandmarksToCheck";
+import { useWork } from "../useWork";
 
 const CHIP = 46;
 const GAP = 4;
 const MARGIN = 8;
+const PITCH = CHIP + GAP;
+const STRIP = LANDMARK_CODES.length * PITCH - GAP + 2 * MARGIN;
 
 type Status = "not placed" | "placed" | "check its place";
-
-const MARK_COLORS: Record<Status, string> = {
-  "not placed": palette.textMuted,
-  placed: palette.green,
-  "check its place": palette.orange,
-};
 
 interface ChipProps {
   code: LandmarkCode;
@@ -31,7 +29,6 @@ interface ChipProps {
 }
 
 const Chip = memo<ChipProps>(function Chip({ code, status, current, grid, onChoose }) {
-  const color = current ? palette.bar : MARK_COLORS[status];
   return (
     <Tappable
       role="radio"
@@ -48,13 +45,13 @@ const Chip = memo<ChipProps>(function Chip({ code, status, current, grid, onChoo
         {code}
       </AppText>
       {status === "check its place" ? (
-        <Icon name="help-circle" size={15} color={color} />
+        <Icon name="help-circle" size={15} color={current ? palette.bar : palette.orange} />
       ) : (
         <View
           style={[
             styles.mark,
-            { borderColor: color },
-            status === "placed" && { backgroundColor: color },
+            status === "placed" && (current ? styles.filledDark : styles.filled),
+            current && styles.dark,
           ]}
         />
       )}
@@ -62,30 +59,41 @@ const Chip = memo<ChipProps>(function Chip({ code, status, current, grid, onChoo
   );
 });
 
-interface ChecklistProps extends Pick<ChipProps, "grid" | "onChoose"> {
-  traced: Case;
+interface ChipsProps extends Pick<ChipProps, "grid" | "onChoose"> {
+  /** In tracing order. */
+  statuses: Status[];
+  current: LandmarkCode;
 }
 
-/** All 24 landmarks: a strip that follows the current one, or a grid beside the film. */
-export const Checklist = memo<ChecklistProps>(function Checklist({ traced, grid, onChoose }) {
-  const { landmarks: points, currentLandmark: current } = traced;
-  const toCheck = useLandmarksToCheck(traced);
+const showTheSame = (
+  { statuses: a, ...restOfA }: ChipsProps,
+  { statuses: b, ...restOfB }: ChipsProps,
+): boolean => shallowEqual(a, b) && shallowEqual(restOfA, restOfB);
+
+const Chips = memo<ChipsProps>(function Chips({ statuses, current, grid, onChoose }) {
   const { width } = useWindowDimensions();
   const strip = useRef<ScrollView>(null);
-  useEffect(() => {
-    const middle = MARGIN + LANDMARK_CODES.indexOf(current) * (CHIP + GAP) + CHIP / 2;
-    strip.current?.scrollTo({ x: Math.max(middle - width / 2, 0), animated: false });
-  }, [current, width]);
+  const middle = MARGIN + LANDMARK_CODES.indexOf(current) * PITCH + CHIP / 2;
+  const x = Math.max(Math.min(middle - width / 2, STRIP - width), 0);
+  useEffect(() => strip.current?.scrollTo({ x, animated: false }), [current, x]);
 
-  const statusOf = (code: LandmarkCode): Status =>
-    toCheck.includes(code) ? "check its place" : points[code] ? "placed" : "not placed";
+  const whole = useIsDrawn() || grid;
+  const first = whole ? 0 : Math.max(Math.floor((x - MARGIN) / PITCH), 0);
+  const shown = LANDMARK_CODES.slice(first, whole ? undefined : Math.ceil((x + width) / PITCH));
   const chips = (
-    <View role="radiogroup" aria-label="Landmarks" style={[styles.chips, grid && styles.grid]}>
-      {LANDMARK_CODES.map((code) => (
+    <View
+      role="radiogroup"
+      aria-label="Landmarks"
+      style={[
+        styles.chips,
+        grid ? styles.grid : { width: STRIP, paddingLeft: MARGIN + first * PITCH },
+      ]}
+    >
+      {shown.map((code, index) => (
         <Chip
           key={code}
           code={code}
-          status={statusOf(code)}
+          status={statuses[first + index]!}
           current={code === current}
           grid={grid}
           onChoose={onChoose}
@@ -99,7 +107,18 @@ export const Checklist = memo<ChecklistProps>(function Checklist({ traced, grid,
       {chips}
     </ScrollView>
   );
-});
+}, showTheSame);
+
+/** All 24 landmarks: a strip that follows the current one, or a grid beside the film. */
+export const Checklist: FC<Pick<ChipProps, "grid" | "onChoose">> = (props) => {
+  const { traced } = useWork();
+  const toCheck = useLandmarksToCheck(traced);
+  const statusOf = (code: LandmarkCode): Status =>
+    toCheck.includes(code) ? "check its place" : traced.landmarks[code] ? "placed" : "not placed";
+  return (
+    <Chips statuses={LANDMARK_CODES.map(statusOf)} current={traced.currentLandmark} {...props} />
+  );
+};
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
@@ -115,5 +134,15 @@ const styles = StyleSheet.create({
   },
   cell: { width: "15%", flexGrow: 1 },
   current: { backgroundColor: palette.orange },
-  mark: { width: 8, height: 8, margin: 4, borderRadius: 4, borderWidth: 1 },
+  mark: {
+    width: 8,
+    height: 8,
+    margin: 4,
+    borderRadius: 4,
+    borderWidth: 1,
+    borderColor: palette.textMuted,
+  },
+  filled: { borderColor: palette.green, backgroundColor: palette.green },
+  filledDark: { backgroundColor: palette.bar },
+  dark: { borderColor: palette.bar },
 });

@@ -8,16 +8,12 @@ import { readAll, type Reading } from "../../../ceph/measure/reading";
 import { valueText } from "../../../ceph/measure/wording";
 import { AppText } from "../../../components/appText";
 import { ReadingList } from "../../../components/readingList";
-
-interface LiveProps {
-  traced: Case;
-  code: LandmarkCode;
-}
+import { useWork } from "../useWork";
 
 const LINE_HEIGHT = 18;
 const MAX_TEXT_SCALE = 1.3;
 
-function liveTexts({ traced, code }: LiveProps): string[] {
+function liveTexts(traced: Case, code: LandmarkCode): string[] {
   const readings = readAll(measurementsUsing(code), traced);
   const measured = readings.filter(({ status }) => status === "measured");
   const nameOf = ({ measurement }: Reading): string => measurement.name.replace(/ \(.*\)$/, "");
@@ -29,11 +25,12 @@ function liveTexts({ traced, code }: LiveProps): string[] {
 }
 
 /** The readings that a landmark changes: as many as fit whole on one line. */
-export const LiveLine: FC<LiveProps> = (props) => {
+export const LiveLine: FC = () => {
+  const { traced, subject } = useWork();
   const height = LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   return (
     <View testID="live-readings" style={[styles.line, { height }]}>
-      {liveTexts(props)
+      {liveTexts(traced, subject)
         .slice(0, 6)
         .map((text, index) => (
           <AppText
@@ -51,8 +48,9 @@ export const LiveLine: FC<LiveProps> = (props) => {
 };
 
 /** All 28 readings, beside the film. */
-export const LiveReadings: FC<{ traced: Case }> = ({ traced }) =>
-  MAIN_ANALYSES.map(({ id, name, measurements }) => (
+export const LiveReadings: FC = () => {
+  const { traced } = useWork();
+  return MAIN_ANALYSES.map(({ id, name, measurements }) => (
     <View key={id} style={styles.analysis}>
       <AppText variant="label" color={palette.textSoft} style={styles.name}>
         {name}
@@ -60,6 +58,7 @@ export const LiveReadings: FC<{ traced: Case }> = ({ traced }) =>
       <ReadingList traced={traced} readings={readAll(measurements, traced)} />
     </View>
   ));
+};
 
 const styles = StyleSheet.create({
   line: {
