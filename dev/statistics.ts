@@ -16,3 +16,7 @@ export const shuffled = <T>(items: readonly T[], random: Random): T[] =>
     .map((item) => ({ item, key: random() }))
     .sort((a, b) => a.key - b.key)
     .map(({ item }) => item);
+
+/** From each time to the next. */
+export const gaps = (times: number[]): number[] =>
+  times.slice(1).map((time, index) => time - times[index]!);
