@@ -69,6 +69,19 @@ test("a long list goes on loading as it is scrolled, even with no idle time", as
   await expect(app.card("Case 60")).toBeInViewport();
 });
 
+test("a long list can be scrolled to its end in one go, and a search starts at its top", async ({
+  app,
+  url,
+}) => {
+  await seed(app, url, 150);
+  await app.visit(url);
+  await app.card("Case 1").hover();
+  await app.page.mouse.wheel(0, 20_000);
+  await expect(app.card("Case 150")).toBeInViewport();
+  await app.role("textbox", "Search cases").fill("2");
+  await expect(app.card("Case 2")).toBeInViewport();
+});
+
 test("a case that is opened as the list scrolls leaves no blank patch in it", async ({
   app,
   url,

@@ -139,6 +139,7 @@ test("the glossary opens at the current landmark and is searchable", async ({ ap
   await app.openSample();
   await app.choose("Pt");
   await app.press("Glossary");
+  await expect(app.part(/^glossary-/)).toHaveCount(24);
   await expect(app.part("glossary-Pt")).toBeInViewport({ ratio: 0.99 });
   await expect(app.part("glossary-Pt")).toContainText("Ricketts: Facial axis");
   await app.role("textbox", "Search landmarks").fill("MOLAR");

@@ -6,7 +6,7 @@ import { metrics } from "../../assets/metrics";
 import { figurePath, type Shape } from "../../ceph/figure";
 import { type Reading, standing, STANDING_LIMIT } from "../../ceph/measure/reading";
 import { UNMOVED } from "../../ceph/viewport";
-import { AppText } from "../appText";
+import { AppText, MAX_TEXT_SCALE } from "../appText";
 
 const ROW = 32;
 const EDGE = 8;
@@ -41,7 +41,7 @@ function plot(
 export const DeviationPolygon = memo<{ readings: Reading[] }>(function DeviationPolygon({
   readings,
 }) {
-  const row = ROW * Math.min(useWindowDimensions().fontScale, 2);
+  const row = ROW * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const [width, setWidth] = useState(0);
   const height = row * readings.length;
   const middle = width / 2;

@@ -3,6 +3,8 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 import { type Color, palette } from "../../assets/colors";
 import { typeface } from "../../assets/fonts";
 
+export const MAX_TEXT_SCALE = 2;
+
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
   color?: Color;
@@ -20,7 +22,7 @@ export const AppText: FC<AppTextProps> = ({
   ...rest
 }) => (
   <Text
-    maxFontSizeMultiplier={2}
+    maxFontSizeMultiplier={MAX_TEXT_SCALE}
     style={[
       variants[variant],
       color && inks[color],

@@ -49,7 +49,12 @@ export const Library = memo<LibraryProps>(function Library({ cases, ...handlers 
           message="Try another part of the label."
         />
       ) : (
-        <CardList cases={found} header={noticeSeen ? null : backupNotice} {...handlers} />
+        <CardList
+          cases={found}
+          query={query}
+          header={noticeSeen ? null : backupNotice}
+          {...handlers}
+        />
       )}
     </>
   );
