@@ -4,12 +4,12 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, so that the case list waits for nothing else. The other
-// screens load behind the list, and run their imports then, so that a tap does not wait either.
+// A module runs when it is first used, so that the case list waits for nothing else. The other screens
+// and the case file reader load ahead of need, and run their imports then, so that a tap need not.
 const source = join(__dirname, "src");
 const blockList = Object.fromEntries(
   readdirSync(source, { recursive: true })
-    .filter((file) => /^(view|components)/.test(file) && !file.includes("caseList"))
+    .filter((file) => /^(view|components|ceph.caseFile)/.test(file) && !file.includes("caseList"))
     .map((file) => [join(source, file), true]),
 );
 config.transformer.getTransformOptions = async () => ({

@@ -31,8 +31,7 @@ execFileSync(
 );
 
 const files = readdirSync("dist", { recursive: true, encoding: "utf8" });
-for (const file of files)
-  if (/(index|laterScreens)-\w+\.js$/.test(file)) addCompileHint(`dist/${file}`);
+for (const file of files) if (file.endsWith(".js")) addCompileHint(`dist/${file}`);
 
 const fonts = files.filter((file) => file.endsWith(".ttf"));
 const tags = [

@@ -1,4 +1,4 @@
 import { useDeferredValue } from "react";
 
-/** False in a screen's first frame, which need not wait for what can't be seen in it. */
+/** False in a screen's first frame, so that parts that are out of sight or secondary can follow it. */
 export const useIsDrawn = (): boolean => useDeferredValue(true, false);

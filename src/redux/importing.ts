@@ -18,10 +18,13 @@ export interface Incoming extends ReadCaseFile {
 const startsLikeJson = (bytes: Uint8Array): boolean =>
   /^(\xef\xbb\xbf)?\s*\{/.test(textAt(bytes, 0, 64));
 
+const loadReader = (): Promise<typeof import("../ceph/caseFile/read")> =>
+  import("../ceph/caseFile/read");
+
 const parseCaseFile =
   (bytes: Uint8Array): Thunk<Promise<ReadCaseFile>> =>
   async (_dispatch, _getState, { device }) => {
-    const { readCaseFile } = await import("../ceph/caseFile/read");
+    const { readCaseFile } = await loadReader();
     return readCaseFile(bytes, device.newId(), (filmBytes) => examineFilm(device, filmBytes));
   };
 
@@ -67,7 +70,11 @@ export const newPracticeCase = (details: CaseDetails): Attempt =>
 /** Reads a case file and stores nothing yet. */
 export const pickCaseFile = (): Thunk<Promise<Incoming | null>> =>
   reported(UNOPENABLE, async (dispatch, getState, { device }) => {
-    const picked = await device.pickFile("caseFile", MAX_CASE_FILE_BYTES);
+    // The reader loads while the person is choosing.
+    const [picked] = await Promise.all([
+      device.pickFile("caseFile", MAX_CASE_FILE_BYTES),
+      loadReader(),
+    ]);
     if (!picked) return null;
     if (!picked.bytes) throw tooManyBytes("case file", picked.size, MAX_CASE_FILE_BYTES);
     const file = await dispatch(parseCaseFile(picked.bytes));

@@ -6,6 +6,7 @@ import type { LandmarkCode } from "../../../ceph/landmarks";
 import { FilmScreen } from "../../../components/filmScreen";
 import { IconButton } from "../../../components/iconButton";
 import { ScreenHeader } from "../../../components/screenHeader";
+import { useIsDrawn } from "../../../hook/useIsDrawn";
 import { useSideBySide } from "../../../hook/useSideBySide";
 import type { Tracer } from "../useTracer";
 import { Checklist } from "./checklist";
@@ -34,6 +35,7 @@ export const Layout = memo<LayoutProps>(function Layout({
 }) {
   const navigation = useNavigation();
   const beside = useSideBySide();
+  const drawn = useIsDrawn();
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
 
   const lookUp = useLatestCallback(() => navigation.navigate("Glossary", { landmark: current }));
@@ -54,7 +56,7 @@ export const Layout = memo<LayoutProps>(function Layout({
       {beside ? (
         <ScrollView style={styles.fill}>
           {!roomy && checklist}
-          <LiveReadings />
+          {drawn && <LiveReadings />}
         </ScrollView>
       ) : (
         <LiveLine />
