@@ -80,6 +80,10 @@ test("single pixels show where they lie at 16×, and 2.5 times larger in the lou
   app.filmWidth = 1247;
   await app.newCase("Stripes", upload(png(1247, 1301, { shade: (x) => (x % 2) * 255 })));
   const spot = { x: 1001.5, y: 900 };
+  // A browser keeps the loupe's picture as it first drew it, which must not be at a loss.
+  await app.hand.down(await app.onScreen(spot));
+  await app.view();
+  await app.hand.cancel();
   const about = await zoomFully(app, spot);
   const { scale } = await app.view();
   await app.hand.down(about);

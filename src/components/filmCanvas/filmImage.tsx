@@ -11,6 +11,7 @@ interface FilmImageProps {
   film: Film;
   uri: string;
   view: DerivedValue<ViewTransform>;
+  style?: ViewStyle;
   testID?: string;
   onError?(): void;
 }
@@ -43,6 +44,7 @@ export const FilmImage = memo<FilmImageProps>(function FilmImage({
   film,
   uri,
   view,
+  style,
   testID,
   onError,
 }) {
@@ -78,7 +80,7 @@ export const FilmImage = memo<FilmImageProps>(function FilmImage({
       collapsable={false}
       style={[styles.window, USES_FILTERS && layers.length > 0 && filterStyle(tone)]}
     >
-      <Animated.View testID={testID} style={[styles.film, { width, height }, placed]}>
+      <Animated.View testID={testID} style={[styles.film, style, { width, height }, placed]}>
         <Image
           source={{ uri }}
           resizeMode="stretch"

@@ -10,6 +10,7 @@ import { UNMOVED } from "../../ceph/viewport";
 import { AppText } from "../appText";
 import type { Motion } from "./controller";
 import { FilmImage } from "./filmImage";
+import { OWN_LAYER } from "./ownLayer";
 
 const { radius } = LOUPE;
 const CROSSHAIR = figurePath(
@@ -62,7 +63,7 @@ export const Loupe = memo<LoupeProps>(function Loupe({
   });
   return (
     <Animated.View testID="loupe" aria-hidden style={[styles.loupe, placed]}>
-      <FilmImage film={film} uri={uri} view={loupeView} />
+      <FilmImage film={film} uri={uri} view={loupeView} style={styles.film} />
       {SIGHT}
       <Animated.View style={[styles.foot, atRest]}>
         {caption !== null && (
@@ -81,6 +82,7 @@ export const Loupe = memo<LoupeProps>(function Loupe({
 });
 
 const styles = StyleSheet.create({
+  film: { ...OWN_LAYER },
   foot: { position: "absolute", left: 0, right: 0, bottom: 8, alignItems: "center" },
   caption: { paddingHorizontal: 5, borderRadius: 4, backgroundColor: palette.veil },
   loupe: {
@@ -93,5 +95,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: palette.bar,
     pointerEvents: "none",
+    ...OWN_LAYER,
   },
 });

@@ -7,6 +7,7 @@ import { figurePath, type Shape } from "../../ceph/figure";
 import { toScreen } from "../../ceph/viewport";
 import type { Motion } from "./controller";
 import { AnimatedPath, DOT } from "./figureLayer";
+import { OWN_LAYER } from "./ownLayer";
 
 const RING = 9;
 
@@ -63,5 +64,5 @@ export const CurrentMarker = memo<{ motion: Motion }>(function CurrentMarker({
 });
 
 const styles = StyleSheet.create({
-  ring: { position: "absolute", left: 0, top: 0, pointerEvents: "none" },
+  ring: { position: "absolute", left: 0, top: 0, pointerEvents: "none", ...OWN_LAYER },
 });
