@@ -8,7 +8,8 @@ import { AppText } from "../appText";
 import { IconButton } from "../iconButton";
 import { Overlay } from "../overlay";
 
-const RISE = 48;
+/** Under half a target, so that a button that is pressed on its way up stays under the finger. */
+const RISE = 20;
 
 interface SheetProps {
   title: string;
