@@ -1,10 +1,12 @@
 import { readFileSync } from "node:fs";
 import { Driver } from "../../dev/driver";
+import { Installation } from "../../dev/driver/installation";
 import { createDatabase, fill, onStore, setQuota } from "../support/browserStorage";
 import { expect, expectStored, test as base } from "./fixtures";
 
 const sample = (name) => JSON.parse(readFileSync(`test/formats/${name}.json`, "utf8"));
 const CHUNKS = sample("browser-database-1");
+const written = (table) => JSON.parse(CHUNKS.find(({ key }) => key === `${table}.chunk.0`).value);
 
 /** A browser that holds the samples' film, and has not yet run the app. */
 const test = base.extend({
@@ -30,8 +32,7 @@ async function expectWhole(app, url) {
   await app.visit(url);
   const { files: _, ...tables } = await app.disk();
   for (const [table, rows] of Object.entries(tables)) {
-    const written = JSON.parse(CHUNKS.find(({ key }) => key === `${table}.chunk.0`).value);
-    expect(new Set(rows)).toEqual(new Set(written.map(({ $loki: _, ...row }) => row)));
+    expect(new Set(rows)).toEqual(new Set(written(table).map(({ $loki: _, ...row }) => row)));
   }
   await app.openCase("Zoë 患者 T1");
   await expect(app.text("3/24 · Calibrated")).toBeVisible();
@@ -80,4 +81,27 @@ test("an upgrade that meets damage changes nothing, and works once that is mende
   await expect(app.text("Your cases can't be opened")).toBeVisible();
   await onChunks(app, "put", sound);
   await expectWhole(app, url);
+});
+
+base("an upgrade that is killed part way loses nothing", async ({ url }) => {
+  const rows = Array.from({ length: 20_000 }, (_, seq) => ({ id: `x_${seq}`, case_id: "x", seq }));
+  const installation = new Installation(url);
+  const first = await installation.launch(async (app) => {
+    await app.page.goto(`${url}metadata.json`);
+    await storeLayout1(app, [
+      ...CHUNKS,
+      { key: "history_entries.chunk.1", value: JSON.stringify(rows) },
+    ]);
+    await app.page.goto(url);
+    await app.text("Updating your cases").waitFor();
+  });
+  await first.kill();
+
+  const { app, kill } = await installation.launch();
+  await expect(app.card("Zoë 患者 T1")).toBeVisible();
+  expect(await onStore(app.page, "acetate", "history_entries", "count")).toBe(
+    rows.length + written("history_entries").length,
+  );
+  await kill();
+  installation.remove();
 });
