@@ -4,7 +4,6 @@ import { StatusBar } from "expo-status-bar";
 import { type FC, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet } from "react-native";
-
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { palette } from "./src/assets/colors";

@@ -33,7 +33,6 @@ export async function openRepository(
     return result;
   }
 
-  const deleted = new Set<string>();
   const sweep = (): Promise<void> =>
     tables
       .select("films")
@@ -66,6 +65,8 @@ export async function openRepository(
     await forget(id);
   }
 
+  /** An edit that was waiting its turn must not bring a deleted case back. */
+  const deleted = new Set<string>();
   function forget(id: string): Promise<void> {
     deleted.add(id);
     return sweep();

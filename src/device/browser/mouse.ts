@@ -1,21 +1,12 @@
 import type { View } from "react-native";
 import type { MouseHandlers, Unsubscribe } from "..";
 import { clamp, type Point, vector } from "../../ceph/geometry";
+import { keepMoves } from "./keepMoves";
 import { isSpokenFor } from "./keys";
 import { listen } from "./listen";
 
 const LINE_PX = 32;
 const ZOOM_PER_PX = { wheel: 0.002, trackpadPinch: 0.01 };
-
-/** Moves on the film are for its gesture alone, so React and its responders are spared them. */
-function keepMoves(element: HTMLElement): Unsubscribe {
-  const ending = new AbortController();
-  const keep = (event: Event): unknown =>
-    element.contains(event.target as Node) && event.stopPropagation();
-  element.addEventListener("pointermove", keep, { signal: ending.signal });
-  addEventListener("touchmove", keep, { capture: true, passive: true, signal: ending.signal });
-  return () => ending.abort();
-}
 
 export function watchMouse(view: View, handlers: MouseHandlers): Unsubscribe {
   const element = view as unknown as HTMLElement;

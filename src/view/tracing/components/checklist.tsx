@@ -1,63 +1,16 @@
 import { type FC, memo, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { shallowEqual } from "react-redux";
-import { palette } from "../../../assets/colors";
-import { metrics } from "../../../assets/metrics";
-import { GLOSSARY } from "../../../ceph/glossary";
 import { LANDMARK_CODES, type LandmarkCode } from "../../../ceph/landmarks";
-import { AppText } from "../../../components/appText";
-import { Icon } from "../../../components/icon";
-import { Tappable } from "../../../components/tappable";
 import { useIsDrawn } from "../../../hook/useIsDrawn";
 import { useLandmarksToCheck } from "../../../hook/useLandmarksToCheck";
 import { useWork } from "../useWork";
+import { Chip, CHIP_WIDTH, type ChipProps, type Status } from "./chip";
 
-const CHIP = 46;
 const GAP = 4;
 const MARGIN = 8;
-const PITCH = CHIP + GAP;
+const PITCH = CHIP_WIDTH + GAP;
 const STRIP = LANDMARK_CODES.length * PITCH - GAP + 2 * MARGIN;
-
-type Status = "not placed" | "placed" | "check its place";
-
-interface ChipProps {
-  code: LandmarkCode;
-  status: Status;
-  current: boolean;
-  grid: boolean;
-  onChoose(code: LandmarkCode): void;
-}
-
-const Chip = memo<ChipProps>(function Chip({ code, status, current, grid, onChoose }) {
-  return (
-    <Tappable
-      role="radio"
-      aria-checked={current}
-      aria-label={`${code}, ${GLOSSARY[code].name}, ${status}`}
-      style={[styles.chip, grid && styles.cell, current && styles.current]}
-      onPress={() => onChoose(code)}
-    >
-      <AppText
-        variant="label"
-        maxFontSizeMultiplier={1.3}
-        color={current ? palette.bar : undefined}
-      >
-        {code}
-      </AppText>
-      {status === "check its place" ? (
-        <Icon name="help-circle" size={15} color={current ? palette.bar : palette.orange} />
-      ) : (
-        <View
-          style={[
-            styles.mark,
-            status === "placed" && (current ? styles.filledDark : styles.filled),
-            current && styles.dark,
-          ]}
-        />
-      )}
-    </Tappable>
-  );
-});
 
 interface ChipsProps extends Pick<ChipProps, "grid" | "onChoose"> {
   /** In tracing order. */
@@ -73,7 +26,7 @@ const showTheSame = (
 const Chips = memo<ChipsProps>(function Chips({ statuses, current, grid, onChoose }) {
   const { width } = useWindowDimensions();
   const strip = useRef<ScrollView>(null);
-  const middle = MARGIN + LANDMARK_CODES.indexOf(current) * PITCH + CHIP / 2;
+  const middle = MARGIN + LANDMARK_CODES.indexOf(current) * PITCH + CHIP_WIDTH / 2;
   const x = Math.max(Math.min(middle - width / 2, STRIP - width), 0);
   useEffect(() => strip.current?.scrollTo({ x, animated: false }), [current, x]);
 
@@ -124,25 +77,4 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   chips: { flexDirection: "row", gap: GAP, paddingHorizontal: MARGIN, paddingTop: 6 },
   grid: { flexWrap: "wrap", paddingBottom: MARGIN },
-  chip: {
-    width: CHIP,
-    minHeight: metrics.target,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: metrics.radius,
-    backgroundColor: palette.card,
-  },
-  cell: { width: "15%", flexGrow: 1 },
-  current: { backgroundColor: palette.orange },
-  mark: {
-    width: 8,
-    height: 8,
-    margin: 4,
-    borderRadius: 4,
-    borderWidth: 1,
-    borderColor: palette.textMuted,
-  },
-  filled: { borderColor: palette.green, backgroundColor: palette.green },
-  filledDark: { backgroundColor: palette.bar },
-  dark: { borderColor: palette.bar },
 });
