@@ -8,9 +8,9 @@ import { figurePath } from "../../ceph/figure";
 import { LOUPE } from "../../ceph/loupe";
 import { UNMOVED } from "../../ceph/viewport";
 import { AppText } from "../appText";
+import { OWN_LAYER } from "./browserStyles";
 import type { Motion } from "./controller";
 import { FilmImage } from "./filmImage";
-import { OWN_LAYER } from "./ownLayer";
 
 const { radius } = LOUPE;
 const CROSSHAIR = figurePath(
@@ -82,7 +82,7 @@ export const Loupe = memo<LoupeProps>(function Loupe({
 });
 
 const styles = StyleSheet.create({
-  film: { ...OWN_LAYER },
+  film: OWN_LAYER,
   foot: { position: "absolute", left: 0, right: 0, bottom: 8, alignItems: "center" },
   caption: { paddingHorizontal: 5, borderRadius: 4, backgroundColor: palette.veil },
   loupe: {

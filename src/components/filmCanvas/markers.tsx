@@ -5,9 +5,9 @@ import Svg, { Circle } from "react-native-svg";
 import { palette } from "../../assets/colors";
 import { figurePath, type Shape } from "../../ceph/figure";
 import { toScreen } from "../../ceph/viewport";
+import { OWN_LAYER } from "./browserStyles";
 import type { Motion } from "./controller";
 import { AnimatedPath, DOT } from "./figureLayer";
-import { OWN_LAYER } from "./ownLayer";
 
 const RING = 9;
 

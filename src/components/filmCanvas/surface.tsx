@@ -17,6 +17,7 @@ import type { Box, Size } from "../../ceph/geometry";
 import { sameView, type Stage, type ViewTransform } from "../../ceph/viewport";
 import { useServices } from "../../hook";
 import { useIsDrawn } from "../../hook/useIsDrawn";
+import { NOT_FLEX } from "./browserStyles";
 import type { Editing } from "./controller";
 import type { Layer } from "./figureLayer";
 import { Figures } from "./figures";
@@ -144,7 +145,13 @@ export function Surface<Key extends string>({
 }
 
 const styles = StyleSheet.create({
-  drawing: { position: "absolute", inset: 0, pointerEvents: "none", userSelect: "none" },
+  drawing: {
+    position: "absolute",
+    inset: 0,
+    pointerEvents: "none",
+    userSelect: "none",
+    ...NOT_FLEX,
+  },
   notices: {
     position: "absolute",
     top: 8,
