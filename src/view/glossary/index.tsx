@@ -24,7 +24,11 @@ const Entries: FC<{ openAt: LandmarkCode | undefined }> = ({ openAt }) => {
           message="Search by code, such as Pog, or by name, such as nasion."
         />
       ) : (
-        <EntryList codes={found} openAt={query === undefined ? openAt : undefined} />
+        <EntryList
+          codes={found}
+          marked={openAt}
+          openAt={query === undefined ? openAt : undefined}
+        />
       )}
     </>
   );

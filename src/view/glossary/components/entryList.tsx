@@ -16,12 +16,13 @@ const HOLD_PLACE = { minIndexForVisible: 0 };
 
 interface EntryListProps {
   codes: LandmarkCode[];
-  /** The entry to mark and to open at. Without one, the list starts afresh at its top. */
+  marked: LandmarkCode | undefined;
+  /** The entry to open at. Without one, the list starts afresh at its top. */
   openAt: LandmarkCode | undefined;
 }
 
 /** Its first frame has only the entries in sight. The rest are then added above and below them. */
-export const EntryList: FC<EntryListProps> = ({ codes, openAt }) => {
+export const EntryList: FC<EntryListProps> = ({ codes, marked, openAt }) => {
   const scroller = useRef<ScrollView>(null);
   const opened = useRef<View>(null);
   const whole = useIsDrawn();
@@ -48,7 +49,7 @@ export const EntryList: FC<EntryListProps> = ({ codes, openAt }) => {
     >
       {(whole ? codes : codes.slice(first, first + inSight)).map((code) => (
         <View key={code} {...(code === openAt && { ref: opened, onLayout: reveal })}>
-          <Entry code={code} current={code === openAt} />
+          <Entry code={code} current={code === marked} />
         </View>
       ))}
     </ScrollView>
