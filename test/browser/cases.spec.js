@@ -56,6 +56,12 @@ async function seed({ page }, url, count) {
   );
 }
 
+async function scrollDownTo(app, last) {
+  for (let number = 10; number <= last; number += 10) {
+    await app.card(`Case ${number}`).scrollIntoViewIfNeeded();
+  }
+}
+
 test("a long list goes on loading as it is scrolled, even with no idle time", async ({
   app,
   url,
@@ -63,9 +69,7 @@ test("a long list goes on loading as it is scrolled, even with no idle time", as
   await seed(app, url, 60);
   await app.page.addInitScript(() => (window.requestIdleCallback = () => 1));
   await app.visit(url);
-  for (let number = 10; number <= 60; number += 10) {
-    await app.card(`Case ${number}`).scrollIntoViewIfNeeded();
-  }
+  await scrollDownTo(app, 60);
   await expect(app.card("Case 60")).toBeInViewport();
 });
 
@@ -90,9 +94,7 @@ test("a case that is opened as the list scrolls leaves no blank patch in it", as
   await app.visit(url);
   await app.openCase("Case 1");
   await app.press("Back");
-  for (let number = 10; number <= 60; number += 10) {
-    await app.card(`Case ${number}`).scrollIntoViewIfNeeded();
-  }
+  await scrollDownTo(app, 60);
   await app.card("Case 60").evaluate(async (card) => {
     const list = [...document.querySelectorAll("div")].find(({ scrollTop }) => scrollTop > 0);
     card.click();

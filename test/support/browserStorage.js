@@ -12,7 +12,11 @@ export const createDatabase = (page, name, version, stores) =>
             for (const column of indexes) store.createIndex(column, column);
             for (const [value, key] of records)
               store.put(
-                value.base64 ? new Blob([Uint8Array.fromBase64(value.base64)]) : value,
+                value.base64
+                  ? new Blob([
+                      Uint8Array.from(atob(value.base64), (letter) => letter.charCodeAt(0)),
+                    ])
+                  : value,
                 key,
               );
           }

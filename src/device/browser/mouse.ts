@@ -28,7 +28,7 @@ export function watchMouse(view: View, handlers: MouseHandlers): Unsubscribe {
   holdSpace(false);
 
   const stops = [
-    keepMoves(element),
+    ...keepMoves(element),
     listen(element, {
       contextmenu: (event) => event.preventDefault(),
       wheel(event) {
